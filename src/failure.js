@@ -1,0 +1,8 @@
+/**
+ * An error whose `kind` comes from a closed list, so that callers can act on it and screens can word it.
+ *
+ * Reading an item: cloudOnly, missing, empty, unreadable, tooLarge, timedOut.
+ * The library: noAccess, unpatched, declined, failed.
+ * The store: unavailable, cancelled.
+ */
+export const failure = (kind, cause) => Object.assign(new Error(kind), { kind, cause });

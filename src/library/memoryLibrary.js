@@ -1,0 +1,148 @@
+import { TRASH_REQUEST_LIMIT } from '../constants.js';
+import { failure } from '../failure.js';
+
+const DEFAULTS = {
+  mediaType: 'photo',
+  createdAt: null,
+  modifiedAt: 0,
+  width: 0,
+  height: 0,
+  durationSec: null,
+  isFavorite: false,
+  isEdited: false,
+  isScreenshot: false,
+  sourceHint: 'unknown',
+  richness: null,
+};
+const ROW_FIELDS = ['id', ...Object.keys(DEFAULTS)];
+
+const rowOf = (item) => Object.fromEntries(ROW_FIELDS.map((field) => [field, item[field]]));
+const sizeOf = (item) => item.byteSize ?? item.bytes.length;
+
+async function digest(bytes) {
+  const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/**
+ * The stand-in photo library: a list in memory behind the interface in docs/architecture.md.
+ *
+ * An item is a row plus its content: `bytes`, a video's encoded `frames` (evenly spaced), and
+ * optionally `byteSize`, `hasCameraMetadata`, `hasEditEvidence`, `isCloudOnly` and `uri`.
+ * `host` stands for the system around the library: its prompts, its apps and its way to read a file.
+ */
+export function createMemoryLibrary({
+  items = [],
+  access = 'full',
+  freeBytes = 0,
+  host = {},
+} = {}) {
+  const stored = new Map();
+  const listeners = new Set();
+  const {
+    system = 'ios',
+    askAccess = async () => 'full',
+    askTrash = async () => true,
+    readBytes = async (item) => item.bytes,
+    uriOf = (item) => item.uri,
+    posterOf = (item) => item.uri,
+    openSettings = async () => {},
+    openPhotos = async () => {},
+  } = host;
+
+  const announce = () => listeners.forEach((listener) => listener());
+
+  function requireAccess() {
+    if (access !== 'full') throw failure('noAccess');
+  }
+
+  function localItem(id) {
+    requireAccess();
+    const item = stored.get(id);
+    if (!item) throw failure('missing');
+    if (item.isCloudOnly) throw failure('cloudOnly');
+    return item;
+  }
+
+  function put(newItems) {
+    for (const item of newItems)
+      stored.set(item.id, { ...DEFAULTS, ...stored.get(item.id), ...item });
+    announce();
+  }
+
+  function remove(ids) {
+    for (const id of ids) stored.delete(id);
+    announce();
+  }
+
+  put(items);
+
+  return {
+    system,
+    openSettings,
+    openPhotos,
+    getAccess: async () => access,
+
+    async requestAccess() {
+      if (access === 'undetermined') access = await askAccess();
+      return access;
+    },
+
+    async list() {
+      requireAccess();
+      return Array.from(stored.values(), rowOf);
+    },
+
+    async open({ id }) {
+      const item = localItem(id);
+      return { hasCameraMetadata: false, hasEditEvidence: false, ...item, byteSize: sizeOf(item) };
+    },
+
+    sha256: async ({ id }) => digest(await readBytes(localItem(id))),
+
+    async readFresh(ids) {
+      requireAccess();
+      const present = ids.map((id) => stored.get(id)).filter(Boolean);
+      return present.map((item) => ({
+        id: item.id,
+        modifiedAt: item.modifiedAt,
+        byteSize: item.isCloudOnly ? null : sizeOf(item),
+        isFavorite: item.isFavorite,
+        isEdited: item.isEdited,
+      }));
+    },
+
+    async trash(ids) {
+      requireAccess();
+      if (ids.length > TRASH_REQUEST_LIMIT) throw failure('failed');
+      if (!(await askTrash(ids))) throw failure('declined');
+      remove(ids);
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async thumbnail({ id }) {
+      const item = localItem(id);
+      const uri = item.mediaType === 'video' ? await posterOf(item) : uriOf(item);
+      return { source: { uri }, release() {} };
+    },
+
+    playableUri: async ({ id }) => uriOf(localItem(id)),
+
+    // As on a phone, moving an item to the trash frees nothing.
+    freeSpace: async () => freeBytes,
+
+    // What the owner does outside the app. `put` adds an item or changes the fields given.
+    put,
+    remove,
+    setAccess(value) {
+      access = value;
+    },
+    setFreeSpace(bytes) {
+      freeBytes = bytes;
+    },
+  };
+}
