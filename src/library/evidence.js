@@ -1,0 +1,172 @@
+// Android and plain folders keep no flag for screenshots, chat origin or edits. They have only
+// names and EXIF tags. A false screenshot or chat verdict can cause a wrong proposal, so those
+// patterns are narrow. A false edit verdict only withholds, so those are wide.
+
+const anyOf = (words) => `(?:${words.join('|')})`;
+const pattern = (...alternatives) => new RegExp(alternatives.join('|'));
+
+// Every pattern is matched against lower-case text.
+const SCREENSHOT_WORD = anyOf([
+  'screen[ _-]?shot',
+  'bildschirmfoto',
+  'captura de (?:pantalla|tela)',
+  "capture d['’]écran",
+  'schermata',
+  'снимок экрана',
+  'スクリーンショット',
+  '스크린샷',
+  '截屏',
+  '屏幕截图',
+]);
+// Systems put a date or a number after the word. Other words mean that someone named it.
+const SCREENSHOT_NAME = pattern(`^${SCREENSHOT_WORD}(?: from)?[ _(-]*(?:\\d|\\.\\w+$)`);
+const SCREENSHOT_FOLDER = /(?:^|\/)screenshots$/;
+const CAMERA_NAME = /^(?:_?dsc|img|mvimg|pxl|dji|gopr|pano|p\d{7}|\d{8}_\d{6})(?!.*\.png$)/;
+
+const CHAT_NAME = pattern(
+  '^(?:img|vid)-\\d{8}-wa\\d',
+  '^whatsapp (?:image|video) \\d',
+  '^signal-\\d{4}-\\d\\d-\\d\\d',
+  '^(?:received_|mmexport)\\d{10}',
+  '^(?:viber_(?:image|video)|kakaotalk)_\\d',
+);
+const CHAT_APP = anyOf([
+  'whatsapp(?: business)?',
+  'telegram',
+  'signal',
+  'messenger',
+  'messages',
+  'viber',
+  'line',
+  'wechat',
+  'weixin',
+  'kakaotalk',
+  'threema',
+  'discord',
+]);
+const CHAT_FOLDER = pattern(
+  `(?:^|/)${CHAT_APP}$`,
+  '(?:^|/)(?:whatsapp(?: business)?|telegram|viber) (?:images|videos?|animated gifs)(?:/|$)',
+);
+
+const EDITOR = anyOf([
+  'snapseed',
+  'lightroom',
+  'photoshop',
+  'vsco',
+  'picsart',
+  'pixlr',
+  'polarr',
+  'facetune',
+  'faceapp',
+  'airbrush',
+  'meitu',
+  'remini',
+  'photoroom',
+  'photodirector',
+  'inshot',
+  'capcut',
+  'kinemaster',
+  'canva(?!s)',
+  'gimp',
+  'darktable',
+  'rawtherapee',
+  'pixelmator',
+  'luminar',
+]);
+// Google Photos words its suffix in the owner's language.
+const EDIT_WORD = anyOf([
+  'edit(?:s|ed|or|ado|ada)?',
+  'crop(?:ped)?',
+  'retouch(?:ed)?',
+  'bearbeitet',
+  'bewerkt',
+  'modifi(?:ed|é|e|cato)',
+  'edytowane',
+  'redigerad',
+  '編集済み',
+]);
+const EDIT_TOKEN = `(?:^|[^a-z])(?:${EDIT_WORD}(?![a-z])|${EDITOR})`;
+const EDIT_NAME = pattern(
+  EDIT_TOKEN,
+  '~\\d+(?!\\d*[a-z])',
+  '-(?:effects|collage)',
+  '^(?:img_e\\d|psx_|lrm_|fullsizerender)',
+);
+const EDIT_FOLDER = pattern(`(?:${EDIT_TOKEN}|(?:photo|video)editor|adobe)[^/]*$`);
+// Cameras fill Software too, with a firmware version, so only an editor's name counts.
+const EDIT_SOFTWARE = pattern(
+  EDITOR,
+  'edit(?!ion)|adobe|picasa|affinity|capture one|paint|acdsee|dxo|instagram|gallery',
+  '^google(?: photos.*)?$',
+  '^photos \\d',
+);
+
+const RAW_NAME = /\.(?:dng|cr[23w]|nef|nrw|arw|sr[2fw]|raf|orf|rw2|rwl|pef|3fr|iiq|x3f|raw)$/;
+const MOTION_NAME = /^mvimg_|[._]mp(?:[.~]|$)/;
+
+// A camera may write its file a few seconds after the shutter. Nobody edits that fast.
+const CAMERA_WRITE_MS = 5000;
+
+// A library has few folders and many files, so each folder is judged once.
+const folders = new Map();
+
+function folderEvidence(folder) {
+  if (!folders.has(folder)) {
+    const name = folder.toLowerCase().normalize();
+    folders.set(folder, {
+      holdsScreenshots: SCREENSHOT_FOLDER.test(name),
+      isChat: CHAT_FOLDER.test(name),
+      isEditor: EDIT_FOLDER.test(name),
+    });
+  }
+  return folders.get(folder);
+}
+
+function richnessOf(name) {
+  if (RAW_NAME.test(name)) return 'raw';
+  return MOTION_NAME.test(name) ? 'live' : null;
+}
+
+/** The fields of a row that a file's name and folder can tell. Folders are separated by `/`. */
+export function pathEvidence(path, mediaType = 'photo') {
+  const cut = path.lastIndexOf('/');
+  const folder = folderEvidence(path.slice(0, Math.max(cut, 0)));
+  const name = path
+    .slice(cut + 1)
+    .toLowerCase()
+    .normalize();
+  const isPhoto = mediaType === 'photo';
+  const isChat = folder.isChat || CHAT_NAME.test(name);
+  return {
+    isScreenshot:
+      isPhoto &&
+      (SCREENSHOT_NAME.test(name) || (folder.holdsScreenshots && !CAMERA_NAME.test(name))),
+    sourceHint: isChat ? 'chat' : 'unknown',
+    isEdited: folder.isEditor || EDIT_NAME.test(name),
+    richness: isPhoto ? richnessOf(name) : null,
+  };
+}
+
+const textOf = (tag) =>
+  String(tag ?? '')
+    .replaceAll('\0', '')
+    .trim();
+
+// EXIF dates carry no zone. They are only compared with each other, so any one zone will do.
+function timeOf(tag) {
+  const [year, month, ...rest] = (textOf(tag).match(/\d+/g) ?? []).slice(0, 6).map(Number);
+  return year > 0 ? Date.UTC(year, month - 1, ...rest) : NaN;
+}
+
+/** What flat EXIF tags tell. A stripped file still has some tags, but no Make or Model. */
+export function exifEvidence(tags) {
+  const { Make, Model, Software, DateTime, DateTimeOriginal, DateTimeDigitized } = tags ?? {};
+  const capturedAt = timeOf(DateTimeOriginal) || timeOf(DateTimeDigitized);
+  return {
+    hasCameraMetadata: Boolean(textOf(Make) || textOf(Model)),
+    hasEditEvidence:
+      EDIT_SOFTWARE.test(textOf(Software).toLowerCase()) ||
+      timeOf(DateTime) - capturedAt > CAMERA_WRITE_MS,
+  };
+}

@@ -1,0 +1,120 @@
+import { exifEvidence, pathEvidence } from './evidence.js';
+
+const PLAIN = { isScreenshot: false, sourceHint: 'unknown', isEdited: false, richness: null };
+
+function expectInAnyCase(path, evidence) {
+  for (const spelling of [path, path.toUpperCase(), path.toLowerCase(), path.normalize('NFD')]) {
+    expect(pathEvidence(spelling)).toEqual({ ...PLAIN, ...evidence });
+  }
+}
+
+describe('a path', () => {
+  test.each([
+    'IMG_0001.HEIC',
+    '/storage/emulated/0/DCIM/Camera/PXL_20260301_101500123.jpg',
+    'DCIM/Camera/20260301_101500(1).jpg',
+    'Credits/credit card.jpg',
+    'First edition/edith.jpg',
+    'Signal Hill trip/IMG_0001.jpg',
+    'Signal/Hill/IMG_0001.jpg',
+    'Telegraph Hill/skyline.jpg',
+    'Canvas prints/camp.jpg',
+    'Screenshots/Wedding/first dance.jpg',
+    'Screenshots/IMG_0001.jpg',
+    'Not screenshots/beach.jpg',
+    'Screenshot of her first message.png',
+    'my screenshot 2.png',
+    '100% #1.jpg',
+    'raw/strawberry.jpg',
+  ])('%s is no evidence of anything', (path) => expectInAnyCase(path, {}));
+
+  test.each([
+    'Screenshot_20260301-101500.png',
+    'DCIM/Screenshots/Screenshot_20260301_101500_WhatsApp.jpg',
+    'Screen Shot 2020-03-01 at 10.15.00.png',
+    'Screenshot (12).png',
+    'Screenshot.png',
+    'Capture d’écran 2026-03-01.png',
+    'Pictures/Screenshots/S60301-101500.jpg',
+    'Screenshots/IMG_0001.PNG',
+  ])('%s is a screenshot', (path) => expectInAnyCase(path, { isScreenshot: true }));
+
+  test('a screen recording is not a screenshot', () => {
+    expect(pathEvidence('Screenshots/Screenshot_20260301.mp4', 'video')).toEqual(PLAIN);
+  });
+
+  test.each([
+    'Download/IMG-20260301-WA0007.jpg',
+    'WhatsApp Image 2026-03-01 at 10.15.00.jpeg',
+    'Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Images/Sent/a.jpg',
+    'Pictures/Telegram/IMG_20260301_101500_123.jpg',
+    'signal-2026-03-01-101500.jpg',
+    'received_1234567890123456.jpeg',
+  ])('%s came from a chat', (path) => expectInAnyCase(path, { sourceHint: 'chat' }));
+
+  test.each([
+    'PXL_20260301_101500123~2.jpg',
+    'IMG_0001-edited.jpg',
+    'IMG_0001-EDIT(1).jpg',
+    'IMG_0001_edit_1234.jpg',
+    'IMG_0001-modifié.jpg',
+    'IMG_E0001.HEIC',
+    'Picsart_26-03-01.jpg',
+    'Pictures/Snapseed/IMG_0001-01.jpeg',
+    'Pictures/AdobeLightroom/IMG_0001.jpg',
+    'DCIM/Photo Editor/20260301_101500.jpg',
+  ])('%s was edited', (path) => expectInAnyCase(path, { isEdited: true }));
+
+  test('an edited screenshot is both', () => {
+    expectInAnyCase('Screenshot_20260301~2.png', { isScreenshot: true, isEdited: true });
+  });
+
+  test.each([
+    ['PXL_20260301.RAW-02.ORIGINAL.dng', 'raw'],
+    ['DSC_0001.NEF', 'raw'],
+    ['PXL_20260301_101500123.MP.jpg', 'live'],
+    ['MVIMG_20260301_101500.jpg', 'live'],
+  ])('%s is richer than a plain photo', (path, richness) => expectInAnyCase(path, { richness }));
+});
+
+describe('EXIF tags', () => {
+  const SHOT = '2026:03:01 23:59:58';
+
+  test.each([[null], [{}], [{ Orientation: 1, Make: ' \0', Model: '' }]])(
+    '%j show no camera and no edit',
+    (tags) => {
+      expect(exifEvidence(tags)).toEqual({ hasCameraMetadata: false, hasEditEvidence: false });
+    },
+  );
+
+  test('a make or a model shows a camera', () => {
+    expect(exifEvidence({ Make: 'Google' }).hasCameraMetadata).toBe(true);
+    expect(exifEvidence({ Model: 'SM-S918B' }).hasCameraMetadata).toBe(true);
+  });
+
+  test.each(['HDR+ 1.0.540104767zd', '17.4.1', 'S918BXXU3BWK7', 'Ver.1.00', 'Google Camera'])(
+    'the firmware %s is no editor',
+    (Software) => expect(exifEvidence({ Software }).hasEditEvidence).toBe(false),
+  );
+
+  test.each(['Snapseed 2.0', 'Adobe Photoshop 25.0', 'GIMP 2.10', 'Google', 'Photos 9.0'])(
+    '%s is an editor',
+    (Software) => expect(exifEvidence({ Software }).hasEditEvidence).toBe(true),
+  );
+
+  test.each([
+    ['2026:03:01 23:59:58', false],
+    ['2026:03:02 00:00:01', false],
+    ['2026:03:02 00:00:30', true],
+    ['2026-04-01T10:00:00', true],
+    ['0000:00:00 00:00:00', false],
+    [undefined, false],
+  ])('a file written at %s counts as edited: %s', (DateTime, expected) => {
+    expect(exifEvidence({ DateTime, DateTimeOriginal: SHOT }).hasEditEvidence).toBe(expected);
+  });
+
+  test('a modify date with no capture date shows no edit', () => {
+    const tags = { DateTime: SHOT, DateTimeOriginal: '0000:00:00 00:00:00' };
+    expect(exifEvidence(tags).hasEditEvidence).toBe(false);
+  });
+});
