@@ -1,0 +1,4 @@
+// Seeded pictures for the tests, the benchmark and the sample library. Each resolves to JPEG bytes.
+export { page, receipt, screenshot } from './documents.js';
+export { scene } from './scene.js';
+export { blurred, captioned, chatCopy, edited, flat, retake, withCamera } from './variations.js';
