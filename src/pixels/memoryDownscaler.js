@@ -1,5 +1,6 @@
-import { PICTURE_JPEG_QUALITY, PICTURE_SIDE } from '../constants.js';
+import { PICTURE_JPEG_QUALITY } from '../constants.js';
 import { failure } from '../failure.js';
+import { pictureSize } from './pictureSize.js';
 import { withImage } from './skiaImage.js';
 
 // Skia's ImageFormat.JPEG, FilterMode.Linear and MipmapMode.Nearest.
@@ -10,9 +11,7 @@ const NEAREST_MIPMAP = 1;
 /** The downscaler for the stand-in library, whose files hold encoded images in memory. */
 export function createMemoryDownscaler(Skia) {
   function reduce(image) {
-    const scale = Math.min(1, PICTURE_SIDE / Math.max(image.width(), image.height()));
-    const width = Math.max(1, Math.round(image.width() * scale));
-    const height = Math.max(1, Math.round(image.height() * scale));
+    const { width, height } = pictureSize({ width: image.width(), height: image.height() });
     const surface = Skia.Surface.Make(width, height);
     const white = Skia.Color('white');
     const from = Skia.XYWHRect(0, 0, image.width(), image.height());

@@ -1,0 +1,61 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { z } from 'zod';
+import { InputError } from './inputError.js';
+
+const date = z.iso
+  .datetime({ offset: true, local: true, error: 'expected a date such as 2026-03-01T10:00:00Z' })
+  .transform(Date.parse);
+const flag = z.boolean().default(false);
+
+const isInside = (id) => !path.win32.isAbsolute(id) && !id.split(/[\\/]/).includes('..');
+
+// Strict, because a misspelt `isFavourite` would otherwise leave a favourite unprotected.
+const asset = z.strictObject({
+  file: z
+    .string()
+    .min(1)
+    .transform(path.posix.normalize)
+    .refine(isInside, 'expected a path inside the folder'),
+  createdAt: date.nullable().default(null),
+  isFavorite: flag,
+  isEdited: flag,
+  isScreenshot: flag,
+  sourceHint: z
+    .enum(['camera', 'chat', 'unknown'])
+    .nullish()
+    .transform((hint) => (hint === 'chat' ? 'chat' : 'unknown')),
+});
+const manifest = z.object({ now: date.optional(), assets: z.array(asset) });
+
+/** A file listed twice is one asset, protected if either entry says so. */
+function withoutRepeats(assets) {
+  const byFile = new Map();
+  for (const entry of assets) {
+    const first = byFile.get(entry.file) ?? entry;
+    byFile.set(entry.file, {
+      ...first,
+      isFavorite: first.isFavorite || entry.isFavorite,
+      isEdited: first.isEdited || entry.isEdited,
+    });
+  }
+  return [...byFile.values()];
+}
+
+/** What library.json says in place of a phone's library: `{ now, assets }`. */
+export async function readManifest(file) {
+  let json;
+  try {
+    // TextDecoder drops the byte order mark that some editors write.
+    json = JSON.parse(new TextDecoder().decode(await readFile(file)));
+  } catch (error) {
+    throw new InputError(`library.json cannot be read: ${error.message}`);
+  }
+  const { data, error } = manifest.safeParse(json);
+  if (error) {
+    const [{ path: place, message }] = error.issues;
+    const where = z.core.toDotPath(place) || 'its top level';
+    throw new InputError(`library.json is malformed at ${where}: ${message}`);
+  }
+  return { now: data.now, assets: withoutRepeats(data.assets) };
+}
