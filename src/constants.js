@@ -62,6 +62,9 @@ export const TOAST_MS = 4 * SECOND_MS;
 // Long enough that a scroll or a tap does not swap the main picture.
 export const HOLD_MS = 200;
 
+// A group that has just appeared takes no decision, so that a double tap cannot decide two.
+export const GROUP_SETTLE_MS = 400;
+
 // A drag shorter than this, in points, springs back and decides nothing.
 export const SWIPE_DISTANCE = 80;
 
