@@ -6,8 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
 import { failure } from '../../src/failure.js';
 import { pathEvidence } from '../../src/library/evidence.js';
-import { mediaTypeOf } from './mediaFiles.js';
-import { foldPairs } from './pairs.js';
+import { foldPairs, mediaTypeOf } from '../../src/library/folderFiles.js';
 import { probePhoto } from './photos.js';
 import { probeVideo } from './videos.js';
 

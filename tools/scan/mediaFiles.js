@@ -1,13 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { pathEvidence } from '../../src/library/evidence.js';
-
-const PHOTO = /\.(jpe?g|jpe|jfif|png|webp|gif|tiff?|avif|heic|heif|hif|bmp)$/i;
-const VIDEO = /\.(mp4|m4v|mov|3gp|3g2|mkv|webm|avi|mts|m2ts|mpe?g)$/i;
-
-export const isRaw = (name) => pathEvidence(name).richness === 'raw';
-export const mediaTypeOf = (name) => (VIDEO.test(name) ? 'video' : 'photo');
-const isMedia = (name) => PHOTO.test(name) || VIDEO.test(name) || isRaw(name);
+import { isMedia } from '../../src/library/folderFiles.js';
 
 /**
  * The ids of the photos and videos under `folder`, and of the subfolders that cannot be opened.

@@ -2,10 +2,10 @@ import sharp from 'sharp';
 import { MAX_PICTURE_PIXELS, PICTURE_JPEG_QUALITY } from '../../src/constants.js';
 import { failure } from '../../src/failure.js';
 import { exifEvidence } from '../../src/library/evidence.js';
+import { capturedAt, isRaw } from '../../src/library/folderFiles.js';
 import { pictureSize } from '../../src/pixels/pictureSize.js';
-import { capturedAt, readTags } from './exif.js';
+import { readTags } from './exif.js';
 import { decodeHeic } from './heic.js';
-import { isRaw } from './mediaFiles.js';
 
 // Each file is read once, and several at a time, so a cache and threads per file only add cost.
 sharp.cache(false);

@@ -1,12 +1,13 @@
 import { readdir, realpath } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { mediaTypeOf } from '../../src/library/folderFiles.js';
 import { createPixels } from '../../src/pixels/pixelsApi.js';
 import { createScanner } from '../../src/scan/scanApi.js';
 import { createMemoryStorage } from '../../src/storage/memoryStorage.js';
 import { createFolderLibrary } from './folderLibrary.js';
 import { InputError } from './inputError.js';
-import { findMedia, mediaTypeOf } from './mediaFiles.js';
+import { findMedia } from './mediaFiles.js';
 import { downscalePhoto } from './photos.js';
 import { loadSkia } from './skia.js';
 import { downscaleFrames, hasFfmpeg } from './videos.js';

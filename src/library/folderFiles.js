@@ -1,0 +1,50 @@
+// What the files of a plain folder are, for the folder scan and the browser preview alike.
+import { pathEvidence } from './evidence.js';
+
+const PHOTO = /\.(jpe?g|jpe|jfif|png|webp|gif|tiff?|avif|heic|heif|hif|bmp)$/i;
+const VIDEO = /\.(mp4|m4v|mov|3gp|3g2|mkv|webm|avi|mts|m2ts|mpe?g)$/i;
+
+export const isRaw = (name) => pathEvidence(name).richness === 'raw';
+export const mediaTypeOf = (name) => (VIDEO.test(name) ? 'video' : 'photo');
+export const isMedia = (name) => PHOTO.test(name) || VIDEO.test(name) || isRaw(name);
+
+// A Live Photo's clip lasts about three seconds. A longer video with a photo's name is its own item.
+const LONGEST_LIVE_CLIP_SEC = 5;
+
+const stemOf = ({ id }) => id.replace(/\.[^.]*$/, '').toLowerCase();
+const isStill = (row) => row.mediaType === 'photo' && !isRaw(row.id);
+const isShortClip = (row) =>
+  row.mediaType === 'video' && !(row.durationSec > LONGEST_LIVE_CLIP_SEC);
+
+/** Folds a RAW file or a Live Photo's clip into the still of the same name, as a phone's library does. */
+export function foldPairs(rows) {
+  const stills = new Set(rows.filter(isStill).map(stemOf));
+  const isCompanion = (row) => stills.has(stemOf(row)) && (isRaw(row.id) || isShortClip(row));
+  const richness = new Map(
+    rows.filter(isCompanion).map((row) => [stemOf(row), isRaw(row.id) ? 'raw' : 'live']),
+  );
+  return rows
+    .filter((row) => !isCompanion(row))
+    .map((row) =>
+      isStill(row) ? { ...row, richness: richness.get(stemOf(row)) ?? row.richness } : row,
+    );
+}
+
+/** ExifReader's expanded result as flat text tags. */
+export const flatTags = ({ exif = {} }) =>
+  Object.fromEntries(Object.entries(exif).map(([name, tag]) => [name, tag.description]));
+
+const EXIF_DATE = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
+
+function timeOf(date = '', subSeconds = '', offset = '') {
+  const [, year, month, day, time] = EXIF_DATE.exec(date) ?? [];
+  const milliseconds = (/\d+/.exec(subSeconds)?.[0] ?? '').padEnd(3, '0').slice(0, 3);
+  // With no offset the date is read as local time, as a gallery does.
+  const zone = /^[+-]\d\d:\d\d/.exec(offset)?.[0] ?? '';
+  return (year && Date.parse(`${year}-${month}-${day}T${time}.${milliseconds}${zone}`)) || null;
+}
+
+/** When the shutter fired, or null. A file's own date says only when it was last copied. */
+export const capturedAt = (tags) =>
+  timeOf(tags.DateTimeOriginal, tags.SubSecTimeOriginal, tags.OffsetTimeOriginal) ??
+  timeOf(tags.DateTimeDigitized, tags.SubSecTimeDigitized, tags.OffsetTimeDigitized);
