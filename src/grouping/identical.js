@@ -1,0 +1,45 @@
+import { addTo, each, sort } from '../steps.js';
+import { createGroup } from './proposal.js';
+import { isProtected } from './protection.js';
+import { byOldest, isFromChat, losesNothing } from './traits.js';
+
+// What makes one copy the keeper, strongest first. Each name is a reason that a screen can show.
+const MERITS = [
+  ['protected', isProtected],
+  ['richer', (asset) => asset.richness !== null],
+  ['notFromChat', (asset) => !isFromChat(asset)],
+];
+
+const decidingMerit = (a, b) => MERITS.find(([, has]) => has(a) !== has(b));
+
+function byKeeperRank(a, b) {
+  const merit = decidingMerit(a, b);
+  if (!merit) return byOldest(a, b);
+  return merit[1](a) ? -1 : 1;
+}
+
+function reasonFor([keeper, runnerUp]) {
+  const merit = decidingMerit(keeper, runnerUp);
+  if (merit) return merit[0];
+  return keeper.createdAt === runnerUp.createdAt ? 'sameFile' : 'oldest';
+}
+
+export function* identicalGroups(assets, { isOld }) {
+  const byHash = new Map();
+  yield* each(assets, (asset) => asset.contentHash && addTo(byHash, asset.contentHash, asset));
+
+  const groups = [];
+  for (const copies of byHash.values()) {
+    yield;
+    if (copies.length < 2) continue;
+    const members = yield* sort(copies, byKeeperRank);
+    const candidates = members.filter(
+      (copy) => losesNothing(copy, members[0]) && (!copy.isScreenshot || isOld(copy)),
+    );
+    const reason = reasonFor(members);
+    groups.push(
+      createGroup({ category: 'identical', members, candidates, hasKeeper: true, reason }),
+    );
+  }
+  return { groups };
+}

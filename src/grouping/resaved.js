@@ -1,0 +1,52 @@
+import { RESAVED_MAX_DISTANCE } from '../constants.js';
+import { each } from '../steps.js';
+import { createHashIndex } from './hashIndex.js';
+import { matchedGroups } from './matching.js';
+import { createShortlists } from './shortlists.js';
+import { byOldest, isComparable, isFromChat, isSameKind, pixelsOf } from './traits.js';
+
+const isCameraOriginal = (asset) => asset.hasCameraMetadata && !isFromChat(asset);
+
+const byKeeperRank = (a, b) =>
+  b.hasCameraMetadata - a.hasCameraMetadata ||
+  b.width * b.height - a.width * a.height ||
+  isCameraOriginal(b) - isCameraOriginal(a) ||
+  b.byteSize - a.byteSize ||
+  byOldest(a, b);
+
+/** Only the degraded copy may go. */
+const fits = (item, keeper) =>
+  !isCameraOriginal(item) &&
+  pixelsOf(item) <= pixelsOf(keeper) &&
+  (item.contentHash === null || item.contentHash !== keeper.contentHash) &&
+  isSameKind(item, keeper);
+
+function reasonFor(keeper, runnerUp) {
+  if (keeper.hasCameraMetadata) return 'cameraOriginal';
+  return pixelsOf(keeper) > pixelsOf(runnerUp) ? 'mostPixels' : 'largestFile';
+}
+
+function* search(pool) {
+  const shortlists = createShortlists(pool, { fits, byKeeperRank });
+  const hashIndex = yield* createHashIndex(pool, RESAVED_MAX_DISTANCE, byKeeperRank);
+  yield* each(pool, (asset, index) => {
+    if (isCameraOriginal(asset)) return;
+    hashIndex.visitNearest(index, shortlists.offer);
+    if (shortlists.isFullWithin(index, hashIndex.sureWithin)) return;
+    hashIndex.visitRest(index, shortlists.offer);
+  });
+  return shortlists;
+}
+
+const RESAVED = {
+  category: 'resaved',
+  hash: 'perceptualHash',
+  maxDistance: RESAVED_MAX_DISTANCE,
+  enters: (asset) => asset.mediaType === 'photo' && isComparable(asset),
+  search,
+  fits,
+  byKeeperRank,
+  reasonFor,
+};
+
+export const resavedGroups = (assets, context) => matchedGroups(RESAVED, assets, context);

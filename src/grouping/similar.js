@@ -1,0 +1,75 @@
+import {
+  SEARCH_REACH,
+  SECOND_MS,
+  SIMILAR_MAX_DISTANCE,
+  SIMILAR_MAX_DURATION_GAP_SEC,
+  SIMILAR_MAX_GAP_MS,
+} from '../constants.js';
+import { each, filter, sort } from '../steps.js';
+import { countBits, readHashes } from './hashes.js';
+import { matchedGroups } from './matching.js';
+import { createShortlists } from './shortlists.js';
+import { byId, byOldest, isComparable, isFromChat, isSameKind, pixelsOf } from './traits.js';
+
+const byKeeperRank = (a, b) =>
+  b.sharpness - a.sharpness || pixelsOf(b) - pixelsOf(a) || byOldest(a, b);
+
+const byTime = (a, b) => a.createdAt - b.createdAt || byId(a, b);
+
+const endOf = (asset) => asset.createdAt + (asset.durationSec ?? 0) * SECOND_MS;
+
+const startsInTime = (later, earlier) => later.createdAt - endOf(earlier) <= SIMILAR_MAX_GAP_MS;
+
+/** An exported edit keeps its original's time, exactly or cut to the second, and may bear no flag. */
+function mayBeAnEdit(a, b) {
+  const apart = Math.abs(a.createdAt - b.createdAt);
+  return apart === 0 || (apart < SECOND_MS && (a.isEdited || b.isEdited));
+}
+
+const fits = (item, keeper) =>
+  item.hasCameraMetadata === keeper.hasCameraMetadata &&
+  startsInTime(item, keeper) &&
+  startsInTime(keeper, item) &&
+  Math.abs(item.durationSec - keeper.durationSec) <= SIMILAR_MAX_DURATION_GAP_SEC &&
+  !mayBeAnEdit(item, keeper) &&
+  isSameKind(item, keeper);
+
+function* search(assets) {
+  // Each medium forms its own timeline, so that a burst cannot crowd out the clips around it.
+  const timeline = function* (mediaType) {
+    return yield* sort(yield* filter(assets, (asset) => asset.mediaType === mediaType), byTime);
+  };
+  const pool = (yield* timeline('photo')).concat(yield* timeline('video'));
+  const shortlists = createShortlists(pool, { fits, byKeeperRank });
+  const { high, low } = yield* readHashes(pool, 'sceneHash');
+
+  yield* each(pool, (asset, index) => {
+    const latestStart = endOf(asset) + SIMILAR_MAX_GAP_MS;
+    for (let other = index + 1; other <= index + SEARCH_REACH && other < pool.length; other++) {
+      const next = pool[other];
+      if (next.createdAt > latestStart || next.mediaType !== asset.mediaType) break;
+      const distance = countBits(high[index] ^ high[other], low[index] ^ low[other]);
+      if (distance > SIMILAR_MAX_DISTANCE) continue;
+      shortlists.offer(index, other, distance);
+      shortlists.offer(other, index, distance);
+    }
+  });
+  return shortlists;
+}
+
+const SIMILAR = {
+  category: 'similar',
+  hash: 'sceneHash',
+  maxDistance: SIMILAR_MAX_DISTANCE,
+  // Items from a chat share an arrival time, not a moment.
+  enters: (asset) => asset.createdAt !== null && !isFromChat(asset) && isComparable(asset),
+  search,
+  fits,
+  byKeeperRank,
+  reasonFor(keeper, runnerUp) {
+    if (keeper.sharpness > runnerUp.sharpness) return 'sharpest';
+    return pixelsOf(keeper) > pixelsOf(runnerUp) ? 'mostPixels' : 'oldest';
+  },
+};
+
+export const similarGroups = (assets, context) => matchedGroups(SIMILAR, assets, context);

@@ -1,0 +1,59 @@
+// List operations as generators that yield now and then. They stay pure, and whoever runs them
+// decides when to give the thread back.
+
+const STEP = 256;
+
+export function* each(list, visit) {
+  for (let start = 0; start < list.length; start += STEP) {
+    const end = Math.min(start + STEP, list.length);
+    for (let index = start; index < end; index++) visit(list[index], index);
+    yield;
+  }
+}
+
+export function* filter(list, isWanted) {
+  const kept = [];
+  yield* each(list, (item) => isWanted(item) && kept.push(item));
+  return kept;
+}
+
+export function* map(list, convert) {
+  const converted = [];
+  yield* each(list, (item) => converted.push(convert(item)));
+  return converted;
+}
+
+function* merge(left, right, compare) {
+  // A phone lists its library by date, so most halves are in order already.
+  if (compare(left[left.length - 1], right[0]) <= 0) return left.concat(right);
+  const merged = [];
+  let l = 0;
+  let r = 0;
+  while (l < left.length && r < right.length) {
+    merged.push(compare(left[l], right[r]) <= 0 ? left[l++] : right[r++]);
+    if (merged.length % (8 * STEP) === 0) yield;
+  }
+  return merged.concat(left.slice(l), right.slice(r));
+}
+
+/** A sorted copy. One native sort of a whole library would hold the thread for a second. */
+export function* sort(list, compare) {
+  if (list.length <= STEP) return list.slice().sort(compare);
+  const middle = list.length >> 1;
+  const left = yield* sort(list.slice(0, middle), compare);
+  const right = yield* sort(list.slice(middle), compare);
+  yield;
+  return yield* merge(left, right, compare);
+}
+
+export function chunks(list, size) {
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
+    list.slice(index * size, (index + 1) * size),
+  );
+}
+
+export function addTo(lists, key, item) {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
