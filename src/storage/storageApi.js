@@ -1,1 +1,2 @@
-export { default as deviceStorage } from '@react-native-async-storage/async-storage';
+export { createRecords } from './records.js';
+export { createTable } from './table.js';

@@ -1,0 +1,136 @@
+import { ANALYSIS_VERSION } from '../analysis/analysisApi.js';
+import { MAX_LOOKS_PER_ITEM } from '../constants.js';
+import { createTable } from '../storage/storageApi.js';
+
+// The name carries the analysis that made the numbers, so that two analyses never mix.
+const PREFIX = 'cache.';
+const NAME = PREFIX + ANALYSIS_VERSION;
+
+// A row's columns. The system's flags are never among them: they are read afresh at each scan.
+const MODIFIED_AT = 1;
+const BYTE_SIZE = 2;
+const TRAITS = 3;
+const HASHES = 4;
+const SHARPNESS = 5;
+const TOKEN = 6;
+const CONTENT_HASH = 7;
+const VERDICTS = 8;
+const COLUMN_TYPES = 'string,number,number,number,string,number,string,string,string';
+
+const CAMERA_METADATA = 1;
+const EDIT_EVIDENCE = 2;
+const SOFT = 4;
+const FLAT = 8;
+
+const HASH_LENGTH = 16;
+const TOKEN_LENGTH = 8;
+const VERDICTS_LENGTH = 3 * MAX_LOOKS_PER_ITEM * (1 + TOKEN_LENGTH);
+
+// A verdict is one of these signs and the keeper's token. Tokens hold none of them.
+const SIGNS = { resaved: { match: '=', differ: '!' }, similar: { match: '~', differ: '#' } };
+
+// Stands for one reading of one file, so a verdict lapses when its keeper is read again.
+const newToken = () =>
+  Math.floor(Math.random() * 36 ** TOKEN_LENGTH)
+    .toString(36)
+    .padStart(TOKEN_LENGTH, '0');
+
+const isRow = (row) => row.map((value) => typeof value).join() === COLUMN_TYPES;
+
+/** The cache entry for what was read of a file. `look` is absent where there was no picture. */
+export function entryOf(row, file, look) {
+  const traits =
+    (file.hasCameraMetadata ? CAMERA_METADATA : 0) |
+    (file.hasEditEvidence ? EDIT_EVIDENCE : 0) |
+    (look?.isSoft ? SOFT : 0) |
+    (look?.isFlat ? FLAT : 0);
+  const hashes = look ? look.perceptualHash + look.sceneHash : '';
+  const sharpness = look?.sharpness ?? 0;
+  return [row.id, row.modifiedAt, file.byteSize, traits, hashes, sharpness, newToken(), '', ''];
+}
+
+/** A fresh row and what is known of its file, as one asset. */
+export function assetOf(row, entry, { wasSeenEdited, isSkipped }) {
+  const traits = entry[TRAITS];
+  const hashes = entry[HASHES];
+  const hasCameraMetadata = (traits & CAMERA_METADATA) !== 0;
+  return {
+    id: row.id,
+    mediaType: row.mediaType,
+    createdAt: row.createdAt,
+    modifiedAt: row.modifiedAt,
+    byteSize: entry[BYTE_SIZE],
+    width: row.width,
+    height: row.height,
+    durationSec: row.durationSec,
+    isFavorite: row.isFavorite,
+    isEdited: wasSeenEdited || (traits & EDIT_EVIDENCE) !== 0 || row.isEdited,
+    isScreenshot: row.isScreenshot,
+    sourceHint: row.sourceHint !== 'chat' && hasCameraMetadata ? 'camera' : row.sourceHint,
+    richness: row.richness,
+    hasCameraMetadata,
+    contentHash: entry[CONTENT_HASH] || null,
+    perceptualHash: hashes ? hashes.slice(0, HASH_LENGTH) : null,
+    sceneHash: hashes ? hashes.slice(HASH_LENGTH) : null,
+    sharpness: hashes ? entry[SHARPNESS] : null,
+    isSoft: (traits & SOFT) !== 0,
+    isFlat: (traits & FLAT) !== 0,
+    isSkipped,
+  };
+}
+
+/** What the scan has measured, by id and modification date, and the edits that it saw happen. */
+export function createCache({ storage, onTrouble }) {
+  const entries = createTable({ storage, name: NAME, isRow, isDisposable: true, onTrouble });
+  const edits = createTable({ storage, name: 'edits', isRow: () => true, onTrouble });
+
+  function update(id, column, value) {
+    const entry = entries.get(id);
+    entry[column] = value;
+    entries.put(entry);
+  }
+
+  return {
+    async load() {
+      const isOutdated = (key) => key.startsWith(PREFIX) && !key.startsWith(`${NAME}/`);
+      const outdated = (await storage.getAllKeys()).filter(isOutdated);
+      await Promise.allSettled(outdated.map((key) => storage.removeItem(key)));
+      await edits.load();
+      await entries.load();
+    },
+
+    // Edits go first: once the new entry is saved, nothing else shows that the file changed.
+    save: async () => (await edits.save()) && entries.save(),
+
+    currentEntry(row) {
+      const entry = entries.get(row.id);
+      return entry?.[MODIFIED_AT] === row.modifiedAt ? entry : undefined;
+    },
+
+    put(entry) {
+      const [id] = entry;
+      const before = entries.get(id);
+      const differs = (column) => before[column] !== entry[column];
+      if (before && (differs(BYTE_SIZE) || differs(HASHES))) edits.put([id]);
+      entries.put(entry);
+    },
+
+    wasSeenEdited: (id) => edits.get(id) !== undefined,
+
+    prune: (isListed) => entries.each(([id]) => isListed(id) || entries.delete(id)),
+
+    putContentHash: (id, hash) => update(id, CONTENT_HASH, hash),
+
+    verdictOf({ category, item, keeper }) {
+      const verdicts = entries.get(item.id)[VERDICTS];
+      const token = entries.get(keeper.id)[TOKEN];
+      if (verdicts.includes(SIGNS[category].match + token)) return true;
+      return verdicts.includes(SIGNS[category].differ + token) ? false : undefined;
+    },
+
+    putVerdict({ category, item, keeper }, isMatch) {
+      const verdict = SIGNS[category][isMatch ? 'match' : 'differ'] + entries.get(keeper.id)[TOKEN];
+      update(item.id, VERDICTS, (entries.get(item.id)[VERDICTS] + verdict).slice(-VERDICTS_LENGTH));
+    },
+  };
+}

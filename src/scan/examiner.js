@@ -1,0 +1,47 @@
+import { isSamePicture, isSameScene } from '../analysis/analysisApi.js';
+import { BATCH_SIZE, PICTURES_KEPT } from '../constants.js';
+import { looksFor } from '../grouping/groupingApi.js';
+import { inSlice } from '../slices.js';
+
+const AGREE = { resaved: isSamePicture, similar: isSameScene };
+
+/** Returns the function that takes every second look which a neighbourhood still wants. */
+export function createExaminer({ reader, cache, run, onLook }) {
+  const recent = new Map();
+  let lookCount = 0;
+
+  function picturesOf(asset) {
+    const pictures = recent.get(asset.id) ?? reader.pictures(asset);
+    recent.delete(asset.id);
+    recent.set(asset.id, pictures);
+    if (recent.size > PICTURES_KEPT) recent.delete(recent.keys().next().value);
+    return pictures;
+  }
+
+  async function agree(category, ours, theirs) {
+    for (const [index, picture] of ours.entries()) {
+      if (!(await inSlice(() => AGREE[category](picture, theirs[index])))) return false;
+    }
+    return true;
+  }
+
+  async function take(look) {
+    const [ours, theirs] = await Promise.all([picturesOf(look.item), picturesOf(look.keeper)]);
+    if (!ours || !theirs) return false;
+    const verdict = await agree(look.category, ours, theirs);
+    cache.putVerdict(look, verdict);
+    onLook(look);
+    // One neighbourhood can be a whole burst, and a kill must not lose more than a batch of it.
+    if (++lookCount % BATCH_SIZE === 0) await cache.save();
+    return verdict;
+  }
+
+  return async function examine(neighbourhood) {
+    const looks = looksFor(neighbourhood);
+    let step = looks.next();
+    while (!step.done && !run.isStopped) {
+      const look = step.value;
+      step = looks.next((await inSlice(() => cache.verdictOf(look))) ?? (await take(look)));
+    }
+  };
+}

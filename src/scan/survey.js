@@ -1,0 +1,41 @@
+import { each, filter } from '../steps.js';
+import { assetOf } from './cache.js';
+
+/** Only files of equal size can be identical, so only those are worth hashing. */
+function* findUnhashed(assets) {
+  const readable = yield* filter(assets, (asset) => !asset.isSkipped);
+  const isShared = new Map();
+  yield* each(readable, ({ byteSize }) => isShared.set(byteSize, isShared.has(byteSize)));
+  return yield* filter(readable, (asset) => !asset.contentHash && isShared.get(asset.byteSize));
+}
+
+/** Holds a fresh listing against the cache: what is known, what is left to do, and what has gone. */
+export function* survey(rows, { cache, skips }) {
+  const listed = new Set();
+  const assets = new Map();
+  const known = [];
+  const unread = [];
+  const skipped = [];
+
+  yield* each(rows, (row) => {
+    if (listed.has(row.id)) return;
+    listed.add(row.id);
+    const skip = skips.get(row.id);
+    const isSkipped = skip !== undefined && skip.modifiedAt === row.modifiedAt;
+    if (isSkipped) skipped.push({ id: row.id, cause: skip.cause });
+
+    // A skipped file whose size is known still belongs in the Large list.
+    const entry = cache.currentEntry(row) ?? (isSkipped ? skip.entry : undefined);
+    if (entry) {
+      const asset = assetOf(row, entry, { wasSeenEdited: cache.wasSeenEdited(row.id), isSkipped });
+      assets.set(row.id, asset);
+      known.push(asset);
+    } else if (!isSkipped) {
+      unread.push(row);
+    }
+  });
+  yield* cache.prune((id) => listed.has(id));
+
+  const unhashed = yield* findUnhashed(known);
+  return { total: listed.size, assets, known, unread, unhashed, skipped };
+}
