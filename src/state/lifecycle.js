@@ -1,0 +1,70 @@
+import { CHANGE_SETTLE_MS } from '../constants.js';
+import { appChanged } from './appSlice.js';
+import { reviewChanged } from './reviewSlice.js';
+import { checkAccess, refreshScan } from './scanning.js';
+import { scanChanged } from './scanSlice.js';
+import { selectAccess } from './selectors.js';
+
+export const refreshFreeSpace =
+  () =>
+  async (dispatch, _, { library }) => {
+    dispatch(appChanged({ freeBytes: await library.freeSpace().catch(() => null) }));
+  };
+
+/** Stops the scan and the watch on the library. Also ends a store that is no longer needed. */
+export const enterBackground =
+  () =>
+  (_, __, { scanner, session }) => {
+    session.isForeground = false;
+    scanner.pause();
+    clearTimeout(session.timer);
+    session.unsubscribe?.();
+    session.unsubscribe = null;
+  };
+
+/** Reads access, free space and the library's flags afresh, and resumes the scan. Resolves when it ends. */
+export const enterForeground = () => async (dispatch, getState, extra) => {
+  const { library, session } = extra;
+  session.isForeground = true;
+  await Promise.all([session.loaded, dispatch(checkAccess()), dispatch(refreshFreeSpace())]);
+  dispatch(appChanged({ isReady: true }));
+  if (!session.isForeground || selectAccess(getState()) !== 'full') return;
+
+  session.unsubscribe ??= library.subscribe(() => {
+    clearTimeout(session.timer);
+    session.timer = setTimeout(() => dispatch(refreshScan()), CHANGE_SETTLE_MS);
+  });
+  await dispatch(refreshScan());
+};
+
+const loadSaved =
+  () =>
+  async (dispatch, getState, { records, markTable }) => {
+    const { app, scan } = getState();
+    const [settings, entitlement, scanState, { summary }, marks] = await Promise.all([
+      records.load('settings', app.settings),
+      records.load('entitlement', app.entitlement),
+      records.load('scanState', scan),
+      records.load('summary', { summary: null }),
+      markTable.load(),
+    ]);
+    dispatch(appChanged({ settings, entitlement }));
+    dispatch(scanChanged(scanState));
+    dispatch(reviewChanged({ marks, savedSummary: summary }));
+    await records.save('settings', settings);
+  };
+
+/** Opens what was saved, then carries on as on a return to the foreground. */
+export const launch =
+  () =>
+  (dispatch, _, { session }) => {
+    session.loaded ??= dispatch(loadSaved());
+    return dispatch(enterForeground());
+  };
+
+export const requestAccess =
+  () =>
+  async (dispatch, _, { library }) => {
+    await library.requestAccess().catch(() => null);
+    await dispatch(enterForeground());
+  };

@@ -1,0 +1,25 @@
+import { appChanged } from './appSlice.js';
+
+/** Resolves to the store's localized price, or null if the store cannot be reached. */
+export const loadPrice =
+  () =>
+  (_, __, { billing }) =>
+    billing.getPrice().catch(() => null);
+
+/** Resolves to `unlocked`, `notOwned`, `cancelled` or `unavailable`. A failure changes nothing. */
+const askStore =
+  (method) =>
+  async (dispatch, _, { billing, records }) => {
+    try {
+      const { pro, transactionId, verifiedAt } = await billing[method]();
+      const entitlement = { pro, transactionId, verifiedAt };
+      dispatch(appChanged({ entitlement }));
+      await records.save('entitlement', entitlement);
+      return pro ? 'unlocked' : 'notOwned';
+    } catch (error) {
+      return error?.kind === 'cancelled' ? 'cancelled' : 'unavailable';
+    }
+  };
+
+export const buy = () => askStore('buy');
+export const restore = () => askStore('restore');

@@ -1,0 +1,44 @@
+import { appChanged } from './appSlice.js';
+import { scanChanged } from './scanSlice.js';
+import { selectAccess, selectScanStatus, selectSettings } from './selectors.js';
+
+const FAILURES = ['noAccess', 'unpatched'];
+
+export const checkAccess =
+  () =>
+  async (dispatch, _, { library }) => {
+    dispatch(appChanged({ access: await library.getAccess().catch(() => 'undetermined') }));
+  };
+
+const scan =
+  (retriesSkipped) =>
+  async (dispatch, getState, { scanner, records, clock }) => {
+    if (selectAccess(getState()) !== 'full') return;
+    function moveTo(changes) {
+      dispatch(scanChanged({ phase: null, failure: null, ...changes }));
+      return records.save('scanState', getState().scan);
+    }
+
+    if (selectScanStatus(getState()) !== 'running') {
+      const start = { phase: 'listing', processed: 0, total: 0, startedAt: clock.now() };
+      moveTo({ status: 'running', ...start });
+    }
+    try {
+      const results = await scanner.scan({ retriesSkipped, settings: selectSettings(getState()) });
+      // A paused scan stays `running`, which is what resumes it.
+      if (!results) return;
+      const { total } = results;
+      await moveTo({ status: 'done', processed: total, total, finishedAt: clock.now() });
+    } catch (error) {
+      const failure = FAILURES.includes(error?.kind) ? error.kind : 'failed';
+      await moveTo({ status: 'failed', failure });
+      await dispatch(checkAccess());
+    }
+  };
+
+/** Scan library, Rescan and Try again. Resolves when the scan ends or pauses. */
+export const startScan = () => scan(true);
+
+/** Brings the results up to date, if the owner has ever asked for a scan. */
+export const refreshScan = () => (dispatch, getState) =>
+  selectScanStatus(getState()) === 'idle' ? Promise.resolve() : dispatch(scan(false));

@@ -1,0 +1,106 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { PAID_CATEGORIES } from '../constants.js';
+import { CATEGORIES, isPendingMark, isProtected, totalsOf } from '../grouping/groupingApi.js';
+
+// Only the latest value is worth holding: each can be as large as the library.
+const derive = (inputs, compute) =>
+  createSelector(inputs, compute, { memoize: lruMemoize, argsMemoize: lruMemoize });
+
+const sizeOf = (assets) => ({
+  count: assets.length,
+  bytes: assets.reduce((sum, asset) => sum + asset.byteSize, 0),
+});
+
+export const selectIsReady = (state) => state.app.isReady;
+export const selectAccess = (state) => state.app.access;
+export const selectSettings = (state) => state.app.settings;
+export const selectEntitlement = (state) => state.app.entitlement;
+export const selectIsPro = (state) => state.app.entitlement.pro === true;
+export const selectFreeBytes = (state) => state.app.freeBytes;
+export const selectTrouble = (state) => state.app.trouble;
+export const selectNotice = (state) => state.app.notice;
+export const selectIsDeleting = (state) => state.app.isDeleting;
+export const selectLastDeletion = (state) => state.app.lastDeletion;
+export const selectScan = (state) => state.scan;
+export const selectScanStatus = (state) => state.scan.status;
+
+const selectResults = (state) => state.review.results;
+const selectAllGroups = (state) => state.review.groups;
+const selectMarks = (state) => state.review.marks;
+const selectDeletedIds = (state) => state.review.deletedIds;
+
+/** False until this launch has read the library. Groups, large files and pending items wait for it. */
+export const selectHasResults = (state) => state.review.results !== null;
+export const selectAsset = (state, id) => state.review.results?.assets.get(id);
+export const selectLastDecision = ({ review }) => review.undoStack.slice(-1)[0] ?? null;
+export const selectIsPending = (state, id) => isPendingMark(state.review.marks.get(id));
+
+const isLocked = (category, isPro) => !isPro && PAID_CATEGORIES.includes(category);
+export const selectIsLocked = (state, category) => isLocked(category, selectIsPro(state));
+
+/** Why an asset cannot be selected: favorite, edited or null. */
+export function protectionOf(asset) {
+  if (!isProtected(asset)) return null;
+  return asset.isFavorite ? 'favorite' : 'edited';
+}
+
+const groupsByCategory = Object.fromEntries(
+  CATEGORIES.map((category) => [
+    category,
+    derive([selectAllGroups, selectIsPro], (groups, isPro) =>
+      isLocked(category, isPro) ? [] : groups.filter((group) => group.category === category),
+    ),
+  ]),
+);
+
+/** A category's groups, decided ones too, largest saving first. A locked category shows none. */
+export const selectGroups = (state, category) => groupsByCategory[category](state);
+
+export function selectGroup(state, groupId) {
+  // A group's id is its category and the id of its first member.
+  const memberId = groupId.slice(groupId.indexOf(':') + 1);
+  const group = state.review.groups[state.review.results?.placeOf.get(memberId)];
+  return group?.id === groupId && !selectIsLocked(state, group.category) ? group : undefined;
+}
+
+/** Where the review of a category stands: the next undecided group, its position, and how many are left. */
+export const selectReview = derive([selectGroups], (groups) => {
+  const open = groups.filter((group) => group.status === 'pending');
+  const position = groups.length - open.length + 1;
+  return { group: open[0] ?? null, position, total: groups.length, remaining: open.length };
+});
+
+export const selectLarge = derive([selectResults, selectDeletedIds], (results, deletedIds) =>
+  (results?.large ?? []).filter((id) => !deletedIds.has(id)).map((id) => results.assets.get(id)),
+);
+
+/** What Confirm shows and would delete: `{ assets, count, bytes }`. */
+export const selectPending = derive(
+  [selectResults, selectMarks, selectIsPro],
+  (results, marks, isPro) => {
+    const assets = [];
+    marks.forEach((mark, id) => {
+      if (!isPendingMark(mark) || isLocked(mark.category, isPro)) return;
+      const asset = results?.assets.get(id);
+      if (asset && !isProtected(asset)) assets.push(asset);
+    });
+    return { assets, ...sizeOf(assets) };
+  },
+);
+
+const selectLargeSize = derive([selectLarge], sizeOf);
+
+const selectSkipped = derive([selectResults], (results) => {
+  const causes = {};
+  results?.skipped.forEach(({ cause }) => (causes[cause] = (causes[cause] ?? 0) + 1));
+  return { count: results?.skipped.length ?? 0, causes };
+});
+
+const selectFreshSummary = derive(
+  [selectAllGroups, selectLargeSize, selectSkipped],
+  (groups, large, skipped) => ({ ...totalsOf(groups), large, skipped }),
+);
+
+/** Home's counts, `{ headline, categories, large, skipped }`, or null before the first results. */
+export const selectSummary = (state) =>
+  selectHasResults(state) ? selectFreshSummary(state) : state.review.savedSummary;
