@@ -103,7 +103,9 @@ const EDIT_SOFTWARE = pattern(
 );
 
 const RAW_NAME = /\.(?:dng|cr[23w]|nef|nrw|arw|sr[2fw]|raf|orf|rw2|rwl|pef|3fr|iiq|x3f|raw)$/;
-const MOTION_NAME = /^mvimg_|[._]mp(?:[.~]|$)/;
+// A GIF counts too: only its first frame is ever compared.
+const MOTION_NAME = /^mvimg_|[._]mp[.~]|\.gif$/;
+const MOTION_XMP = /:(?:MotionPhoto|MicroVideo)(?:=["']|>)1/;
 
 // A camera may write its file a few seconds after the shutter. Nobody edits that fast.
 const CAMERA_WRITE_MS = 5000;
@@ -170,3 +172,6 @@ export function exifEvidence(tags) {
       timeOf(DateTime) - capturedAt > CAMERA_WRITE_MS,
   };
 }
+
+/** Most makers mark a motion photo only in its XMP packet. */
+export const isMotionPhoto = (xmp) => MOTION_XMP.test(xmp ?? '');

@@ -1,4 +1,4 @@
-import { exifEvidence, pathEvidence } from './evidence.js';
+import { exifEvidence, isMotionPhoto, pathEvidence } from './evidence.js';
 
 const PLAIN = { isScreenshot: false, sourceHint: 'unknown', isEdited: false, richness: null };
 
@@ -74,6 +74,7 @@ describe('a path', () => {
     ['DSC_0001.NEF', 'raw'],
     ['PXL_20260301_101500123.MP.jpg', 'live'],
     ['MVIMG_20260301_101500.jpg', 'live'],
+    ['wave.gif', 'live'],
   ])('%s is richer than a plain photo', (path, richness) => expectInAnyCase(path, { richness }));
 });
 
@@ -117,4 +118,13 @@ describe('EXIF tags', () => {
     const tags = { DateTime: SHOT, DateTimeOriginal: '0000:00:00 00:00:00' };
     expect(exifEvidence(tags).hasEditEvidence).toBe(false);
   });
+});
+
+test.each([
+  ['<rdf:Description GCamera:MotionPhoto="1" GCamera:MotionPhotoVersion="1"/>', true],
+  ['<GCamera:MicroVideo>1</GCamera:MicroVideo>', true],
+  ['<rdf:Description GCamera:MotionPhoto="0" GCamera:MotionPhotoVersion="1"/>', false],
+  [undefined, false],
+])('the XMP packet %s marks a motion photo: %s', (xmp, expected) => {
+  expect(isMotionPhoto(xmp)).toBe(expected);
 });

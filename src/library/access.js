@@ -1,0 +1,74 @@
+import { requireNativeModule } from 'expo';
+import { addListener } from 'expo-media-library';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library/legacy';
+import { failure } from '../failure.js';
+import { system } from './system';
+
+const MEDIA = ['photo', 'video'];
+
+const listeners = new Set();
+let lastAccess;
+let watcher;
+
+// Watching before access is settled makes iOS show its prompt unasked, and then watch nothing.
+function updateWatcher() {
+  if (lastAccess === 'full' && listeners.size > 0) {
+    watcher ??= addListener(() => listeners.forEach((listener) => listener()));
+  } else {
+    watcher?.remove();
+    watcher = undefined;
+  }
+}
+
+// Limited access also reports `granted`.
+function accessOf({ accessPrivileges, status }) {
+  if (accessPrivileges === 'all') return 'full';
+  if (accessPrivileges === 'limited') return 'limited';
+  return status === 'undetermined' ? 'undetermined' : 'denied';
+}
+
+async function settleAccess(ask) {
+  lastAccess = accessOf(await ask(false, MEDIA));
+  updateWatcher();
+  return lastAccess;
+}
+
+export const getAccess = () => settleAccess(getPermissionsAsync);
+export const requestAccess = () => settleAccess(requestPermissionsAsync);
+
+/** Events start once access has been read as full. */
+export function subscribe(listener) {
+  listeners.add(listener);
+  updateWatcher();
+  return () => {
+    listeners.delete(listener);
+    updateWatcher();
+  };
+}
+
+export async function requireAccess() {
+  if ((await getAccess()) !== 'full') throw failure('noAccess');
+}
+
+/**
+ * A binary built without patches/ knows no edit flag, deletes for good on Android, and copies the
+ * photos that it reads into caches.
+ */
+export function requirePatches() {
+  if (!system.isPatched() || requireNativeModule('ExpoImage').loadsUncached !== true) {
+    throw failure('unpatched');
+  }
+}
+
+/** Runs a read of the library. An item hidden by a loss of access midway would look deleted. */
+export async function withFullAccess(read) {
+  requirePatches();
+  await requireAccess();
+  try {
+    return await read();
+  } catch (error) {
+    throw failure('failed', error);
+  } finally {
+    await requireAccess();
+  }
+}

@@ -1,0 +1,63 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import BlobUtil from 'react-native-blob-util';
+import { PICTURE_JPEG_QUALITY, PICTURE_SIDE } from '../constants.js';
+import { failure } from '../failure.js';
+import { pictureSize } from './pictureSize.js';
+
+// Android resizes in one bilinear step, which turns noise into sharpness unless it is at most a
+// halving. So the decoder reduces to twice the size, and the last step averages 2 × 2 pixels.
+const LOAD_SIDE = 2 * PICTURE_SIDE;
+
+const AS_TEXT = { format: SaveFormat.JPEG, compress: PICTURE_JPEG_QUALITY, base64: true };
+
+// The manipulator writes every result to this folder, even when it is asked for text.
+const tempFolder = () => `${BlobUtil.fs.dirs.CacheDir}/ImageManipulator`;
+
+// What cannot be removed now goes with the first sweep of the next launch.
+const remove = (path) => BlobUtil.fs.unlink(path).catch(() => {});
+
+let firstSweep;
+
+async function encode(image) {
+  await (firstSweep ??= remove(tempFolder()));
+  try {
+    const { uri, base64 } = await image.saveAsync(AS_TEXT);
+    await remove(`${tempFolder()}/${uri.split('/').pop()}`);
+    return base64;
+  } catch (error) {
+    // A failed save can leave part of a file, and does not say under which name.
+    await remove(tempFolder());
+    throw error;
+  }
+}
+
+async function downscale(source) {
+  const context = ImageManipulator.manipulate(source);
+  let image;
+  try {
+    context.resize(pictureSize(source));
+    image = await context.renderAsync();
+    return await encode(image);
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+async function downscaleAndRelease(sources) {
+  try {
+    const pictures = [];
+    for (const source of sources) pictures.push(await downscale(source));
+    return pictures;
+  } catch (error) {
+    throw failure('unreadable', error);
+  } finally {
+    sources.forEach((source) => source.release());
+  }
+}
+
+/** The downscaler for the phone's library, whose files load themselves as native refs. */
+export const phoneDownscaler = {
+  photo: async (file) => (await downscaleAndRelease([await file.loadPhoto(LOAD_SIDE)]))[0],
+  frames: async (file, timesSec) => downscaleAndRelease(await file.loadFrames(LOAD_SIDE, timesSec)),
+};

@@ -1,0 +1,96 @@
+// The state of the fake phone, shared by the fake native modules. Tests use it through phone.js.
+
+export const CACHE_DIR = '/app/cache';
+
+export const device = {};
+
+export function resetDevice() {
+  Object.assign(device, {
+    // Oldest first. A trashed item stays, as it does in both systems' databases.
+    items: [],
+    byNativeId: new Map(),
+    byPath: new Map(),
+    access: 'full',
+    accessAnswer: 'full',
+    // accept, decline, fail, or ignore: report success and delete nothing.
+    trashAnswer: 'accept',
+    unpatched: new Set(),
+    freeBytes: 1_000_000,
+    isDiskFull: false,
+    hooks: new Map(),
+    calls: [],
+    prompts: [],
+    opened: [],
+    decodes: [],
+    peaks: { refs: 0, players: 0, loads: 0 },
+    // What must be empty when a test ends.
+    refs: new Set(),
+    tempFiles: new Set(),
+    faults: [],
+  });
+}
+resetDevice();
+
+export const codedError = (code, message = code) => Object.assign(new Error(message), { code });
+
+/** Records a call that the app must never make. The record outlives any `catch` in the app. */
+export function forbid(what) {
+  device.faults.push(what);
+  throw new Error(`Forbidden: ${what}`);
+}
+
+/** A native function: asynchronous, counted, and open to a test's interference. */
+export const nativeCall =
+  (name, body) =>
+  async (...args) => {
+    device.calls.push(name);
+    await device.hooks.get(name)?.(...args);
+    return body(...args);
+  };
+
+export const isVisible = (item) => !item.isTrashed && (device.access === 'full' || item.isPicked);
+
+export function findItem(nativeId) {
+  const item = device.byNativeId.get(nativeId);
+  return item && isVisible(item) ? item : undefined;
+}
+
+const { EventEmitter, SharedRef } = globalThis.expo;
+
+export const changes = new EventEmitter();
+export const announceChange = () => changes.emit('mediaLibraryDidChange', {});
+
+/** Shows the system's prompt for these items. Resolves to the owner's answer. */
+export const promptToTrash = nativeCall('prompt', (items) => {
+  device.prompts.push(items.map((item) => item.id));
+  if (device.trashAnswer === 'accept') {
+    items.forEach((item) => (item.isTrashed = true));
+    announceChange();
+  }
+  return device.trashAnswer;
+});
+
+/** A native object that JavaScript must release, once, and not use afterwards. */
+export class TrackedRef extends SharedRef {
+  constructor() {
+    super();
+    device.refs.add(this);
+    device.peaks.refs = Math.max(device.peaks.refs, device.refs.size);
+  }
+
+  requireAlive() {
+    if (!device.refs.has(this)) forbid(`use of a released ${this.constructor.name}`);
+  }
+
+  release() {
+    device.refs.delete(this);
+  }
+}
+
+/** Defines a member that only a binary built with the package's patch has. */
+export function addPatched(target, name, packageName, value) {
+  const get = () => (device.unpatched.has(packageName) ? undefined : value);
+  return Object.defineProperty(target, name, { get });
+}
+
+export const isLibraryPatched = () => !device.unpatched.has('expo-media-library');

@@ -1,0 +1,52 @@
+// The native modules of react-native-blob-util and react-native-fs. Both take bare paths.
+import { createHash } from 'node:crypto';
+import { CACHE_DIR, codedError, device, forbid, isVisible, nativeCall } from './device.js';
+
+function fileAt(path) {
+  const item = device.byPath.get(path);
+  return item?.bytes && isVisible(item) && !item.isCloudOnly ? item : undefined;
+}
+
+const stat = nativeCall('stat', (path) => {
+  const file = fileAt(path);
+  if (!file) throw new Error(`failed to stat path ${path}`);
+  return { path, size: String(file.byteSize ?? file.bytes.length), lastModified: '0' };
+});
+
+const unlink = nativeCall('unlink', (path) => {
+  if (!path.startsWith(`${CACHE_DIR}/`)) forbid(`deleting ${path} for good`);
+  for (const file of device.tempFiles) {
+    if (file === path || file.startsWith(`${path}/`)) device.tempFiles.delete(file);
+  }
+});
+
+const withCallback = (call) => (path, callback) =>
+  call(path).then(
+    (result) => callback(null, result),
+    (error) => callback(error.message),
+  );
+
+export const fileModules = {
+  ReactNativeBlobUtil: {
+    getConstants: () => ({ CacheDir: CACHE_DIR }),
+    addListener() {},
+    removeListeners() {},
+    fetchBlob: () => forbid('a network request'),
+    fetchBlobForm: () => forbid('a network request'),
+    readFile: () => forbid('reading a whole file into memory'),
+    stat: withCallback(stat),
+    unlink: withCallback(unlink),
+    hash: nativeCall('hash', (path, algorithm) => {
+      const file = fileAt(path);
+      if (!file) throw codedError('ENOENT');
+      return createHash(algorithm).update(file.bytes).digest('hex');
+    }),
+  },
+
+  ReactNativeFs: {
+    getConstants: () => ({}),
+    downloadFile: () => forbid('a network request'),
+    unlink: (path) => forbid(`deleting ${path} for good`),
+    getFSInfo: nativeCall('getFSInfo', () => ({ totalSpace: 64e9, freeSpace: device.freeBytes })),
+  },
+};

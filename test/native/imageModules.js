@@ -1,0 +1,120 @@
+// The native modules of expo-image, expo-image-manipulator and expo-video.
+import {
+  addPatched,
+  CACHE_DIR,
+  codedError,
+  device,
+  forbid,
+  nativeCall,
+  TrackedRef,
+} from './device.js';
+
+class ImageRef extends TrackedRef {
+  nativeRefType = 'image';
+
+  constructor(bitmap) {
+    super();
+    Object.assign(this, { bitmap, width: bitmap.width, height: bitmap.height });
+  }
+}
+
+function createImageModule({ bitmaps, itemAt }) {
+  let loads = 0;
+
+  async function load({ uri }, limits) {
+    if (!limits?.maxWidth || !limits?.maxHeight) forbid('decoding a photo at full size');
+    if (device.unpatched.has('expo-image')) device.tempFiles.add(`${CACHE_DIR}/images/${uri}`);
+    const item = itemAt(uri);
+    device.decodes.push(item?.id);
+    device.peaks.loads = Math.max(device.peaks.loads, ++loads);
+    try {
+      return new ImageRef(await bitmaps.photo(item.bytes, limits));
+    } catch {
+      throw codedError('ERR_IMAGE_LOAD_FAILED');
+    } finally {
+      loads--;
+    }
+  }
+
+  const module = { Image: ImageRef, loadAsync: nativeCall('loadImage', load) };
+  return addPatched(module, 'loadsUncached', 'expo-image', true);
+}
+
+function createManipulatorModule({ bitmaps }) {
+  let saves = 0;
+
+  class Rendered extends ImageRef {
+    saveAsync = nativeCall('saveImage', async ({ compress, base64 }) => {
+      this.requireAlive();
+      // Android opens the file first, so a failed write leaves it behind.
+      const path = `${CACHE_DIR}/ImageManipulator/${++saves}.jpg`;
+      device.tempFiles.add(path);
+      if (device.isDiskFull) throw codedError('ERR_IMAGE_WRITE_FAILED');
+      const bytes = await bitmaps.jpeg(this.bitmap, compress);
+      return { uri: `file://${path}`, base64: base64 ? bytes.toString('base64') : null };
+    });
+  }
+
+  class Context extends TrackedRef {
+    constructor(bitmap) {
+      super();
+      this.bitmap = bitmap;
+    }
+
+    resize(size) {
+      this.bitmap = Promise.resolve(this.bitmap).then((bitmap) => bitmaps.resize(bitmap, size));
+      return this;
+    }
+
+    renderAsync = nativeCall('renderImage', async () => {
+      const bitmap = await this.bitmap;
+      this.requireAlive();
+      return new Rendered(bitmap);
+    });
+  }
+
+  return {
+    manipulate(source) {
+      if (typeof source === 'string') forbid('the manipulator decoding a URI at full size');
+      source.requireAlive();
+      return new Context(source.bitmap);
+    },
+  };
+}
+
+function createVideoModule({ bitmaps, itemAt }) {
+  class VideoPlayer extends TrackedRef {
+    status = 'loading';
+
+    constructor({ uri }) {
+      super();
+      this.item = itemAt(uri);
+      const players = [...device.refs].filter((ref) => ref instanceof VideoPlayer);
+      device.peaks.players = Math.max(device.peaks.players, players.length);
+      if (this.item?.neverLoads) return;
+      setTimeout(() => {
+        this.status = this.item?.frames ? 'readyToPlay' : 'error';
+        this.emit('statusChange', { status: this.status });
+      });
+    }
+
+    generateThumbnailsAsync = nativeCall('grabFrames', async (timesSec, limits) => {
+      this.requireAlive();
+      // iOS answers with nothing until the player has its item.
+      if (this.status !== 'readyToPlay' || this.item.givesNoFrames) return [];
+      const { id, frames, durationSec } = this.item;
+      device.decodes.push(id);
+      const at = (time) => frames[Math.floor((time / durationSec) * frames.length)];
+      const grabbed = await Promise.all(timesSec.map((time) => bitmaps.frame(at(time), limits)));
+      return grabbed.map((bitmap) => new ImageRef(bitmap));
+    });
+  }
+
+  return { VideoPlayer, VideoThumbnail: ImageRef };
+}
+
+export const createImageModules = (system) => ({
+  ExpoImage: createImageModule(system),
+  ExpoImageManipulator: createManipulatorModule(system),
+  ExpoVideo: createVideoModule(system),
+});

@@ -1,0 +1,75 @@
+// The fake phone, as its owner handles it. Importing this gives each test a new, empty phone, and
+// fails any test that ends with a forbidden call made, a ref unreleased or a temporary file left.
+import { Platform } from 'react-native';
+import { announceChange, device, resetDevice } from './device.js';
+import { systemLibrary } from './system.js';
+
+export { device };
+
+export const isIos = Platform.OS === 'ios';
+
+/** What the app has left behind or should never have done. */
+export const misdeeds = () => [
+  ...device.faults,
+  ...device.tempFiles,
+  ...[...device.refs].map((ref) => `an unreleased ${ref.constructor.name}`),
+];
+
+beforeEach(resetDevice);
+afterEach(() => expect(misdeeds()).toEqual([]));
+
+const itemOf = (id) => device.items.find((item) => item.id === id);
+
+function defaultName({ mediaType, isScreenshot }, number) {
+  if (mediaType === 'video') return `VID_${number}.mp4`;
+  return `IMG_${number}.${isScreenshot ? 'png' : 'jpg'}`;
+}
+
+export const phone = {
+  /** Adds a photo, or a video with `frames` and `durationSec`. Returns the id that the app will use. */
+  add(fields = {}) {
+    const number = device.items.length + 1;
+    const item = {
+      name: defaultName(fields, number),
+      mediaType: 'photo',
+      bytes: Buffer.from(`file ${number}`),
+      createdAt: null,
+      modifiedAt: 1000,
+      width: 640,
+      height: 480,
+      isFavorite: false,
+      isEdited: false,
+      tags: {},
+      ...fields,
+    };
+    Object.assign(item, systemLibrary.place(item, number));
+    device.items.push(item);
+    device.byNativeId.set(item.nativeId, item);
+    device.byPath.set(item.path, item);
+    announceChange();
+    return item.id;
+  },
+
+  /** Raises no event, as on Android. */
+  change: (id, fields) => void Object.assign(itemOf(id), fields),
+
+  /** Edits in place. iOS sets its flag. Android only rewrites the file. */
+  edit(id, bytes) {
+    phone.change(id, { bytes, isEdited: isIos, modifiedAt: itemOf(id).modifiedAt + 60_000 });
+  },
+
+  remove(id) {
+    phone.change(id, { isTrashed: true });
+    announceChange();
+  },
+
+  trashedIds: () => device.items.filter((item) => item.isTrashed).map((item) => item.id),
+
+  /** Runs `interfere(count, ...args)` as each native call of this name arrives. It may throw. */
+  during(name, interfere) {
+    let count = 0;
+    device.hooks.set(name, (...args) => interfere(++count, ...args));
+  },
+
+  callsOf: (name) => device.calls.filter((call) => call === name).length,
+};
