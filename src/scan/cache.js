@@ -21,6 +21,8 @@ const CAMERA_METADATA = 1;
 const EDIT_EVIDENCE = 2;
 const SOFT = 4;
 const FLAT = 8;
+const LIVE = 16;
+const RAW = 32;
 
 const HASH_LENGTH = 16;
 const TOKEN_LENGTH = 8;
@@ -42,6 +44,8 @@ export function entryOf(row, file, look) {
   const traits =
     (file.hasCameraMetadata ? CAMERA_METADATA : 0) |
     (file.hasEditEvidence ? EDIT_EVIDENCE : 0) |
+    (file.richness === 'live' ? LIVE : 0) |
+    (file.richness === 'raw' ? RAW : 0) |
     (look?.isSoft ? SOFT : 0) |
     (look?.isFlat ? FLAT : 0);
   const hashes = look ? look.perceptualHash + look.sceneHash : '';
@@ -67,7 +71,7 @@ export function assetOf(row, entry, { wasSeenEdited, isSkipped }) {
     isEdited: wasSeenEdited || (traits & EDIT_EVIDENCE) !== 0 || row.isEdited,
     isScreenshot: row.isScreenshot,
     sourceHint: row.sourceHint !== 'chat' && hasCameraMetadata ? 'camera' : row.sourceHint,
-    richness: row.richness,
+    richness: row.richness ?? (traits & RAW ? 'raw' : traits & LIVE ? 'live' : null),
     hasCameraMetadata,
     contentHash: entry[CONTENT_HASH] || null,
     perceptualHash: hashes ? hashes.slice(0, HASH_LENGTH) : null,
