@@ -1,0 +1,234 @@
+import { asset, flipBits, group, hashOf, NOW, proposedIn } from '../../test/support/assets.js';
+import { DAY_MS } from '../constants.js';
+
+const T = NOW - 500 * DAY_MS;
+const copy = (id, fields) => asset(id, { contentHash: 'same', createdAt: T, ...fields });
+const original = (id, fields) => asset(id, { perceptualHash: hashOf('picture'), ...fields });
+const resave = (id, fields) => original(id, { hasCameraMetadata: false, width: 800, ...fields });
+const frame = (id, seconds, fields) =>
+  asset(id, { sceneHash: hashOf('scene'), createdAt: T + seconds * 1000, ...fields });
+const clip = (id, seconds, durationSec) => frame(id, seconds, { mediaType: 'video', durationSec });
+const soft = { sharpness: 10, isSoft: true };
+const shot = (id, days, fields) =>
+  asset(id, { isScreenshot: true, createdAt: NOW - days * DAY_MS, ...fields });
+
+describe('identical copies', () => {
+  test.each([
+    ['protected', { isFavorite: true, createdAt: T + 1, sourceHint: 'chat' }, {}],
+    ['richer', { richness: 'live', createdAt: T + 1, sourceHint: 'chat' }, {}],
+    ['notFromChat', { createdAt: T + 1 }, { sourceHint: 'chat' }],
+    ['oldest', { createdAt: T - 1 }, {}],
+    ['oldest', {}, { createdAt: null }],
+  ])('the keeper is chosen for being %s', (reason, keeper, other) => {
+    expect(group([copy('a', other), copy('z', keeper)]).groups).toMatchObject([
+      { category: 'identical', keeperId: 'z', proposedIds: ['a'], reason },
+    ]);
+  });
+
+  test('a Live Photo is not proposed in favour of a plain favourite', () => {
+    const assets = [
+      copy('fav', { isFavorite: true }),
+      copy('live', { richness: 'live' }),
+      copy('c'),
+    ];
+    expect(proposedIn(assets)).toEqual({ identical: ['c'] });
+  });
+
+  test('a group of protected copies is hidden', () => {
+    expect(group([copy('a', { isFavorite: true }), copy('b', { isEdited: true })]).groups).toEqual(
+      [],
+    );
+  });
+
+  test.each([undefined, null])('a flag of %s counts as set', (unread) => {
+    const assets = [copy('a', { isFavorite: unread }), copy('b', { isEdited: unread }), copy('c')];
+    expect(proposedIn(assets)).toEqual({ identical: ['c'] });
+  });
+});
+
+describe('re-saved copies', () => {
+  test.each([
+    [6, { resaved: ['copy'] }],
+    [7, {}],
+  ])('at a distance of %i the proposal is %j', (distance, proposed) => {
+    const bits = [0, 1, 16, 17, 32, 48, 49].slice(0, distance);
+    const perceptualHash = flipBits(hashOf('picture'), bits);
+    expect(proposedIn([original('a'), resave('copy', { perceptualHash })])).toEqual(proposed);
+  });
+
+  test('a camera original is never proposed', () => {
+    expect(proposedIn([original('a'), original('b', { width: 800 })])).toEqual({});
+  });
+
+  test('a copy with more pixels than the camera original stays', () => {
+    expect(proposedIn([original('a'), resave('big', { width: 9000 })])).toEqual({});
+  });
+
+  test('a chat copy that kept its metadata goes', () => {
+    const sent = original('a', { sourceHint: 'chat', byteSize: 9e6 });
+    expect(proposedIn([sent, original('b')])).toEqual({ resaved: ['a'] });
+  });
+
+  test('without camera metadata the most pixels win, then the most bytes', () => {
+    const assets = [
+      resave('heavy', { byteSize: 9000 }),
+      resave('light', { width: 900, byteSize: 10 }),
+      resave('best', { width: 900, byteSize: 20 }),
+    ];
+    expect(group(assets).groups).toMatchObject([{ keeperId: 'best', reason: 'largestFile' }]);
+  });
+
+  test('a RAW and its JPEG are no group', () => {
+    expect(proposedIn([original('raw', { richness: 'raw' }), resave('jpeg')])).toEqual({});
+  });
+
+  test('videos are never re-saved or blurry', () => {
+    const video = { mediaType: 'video', durationSec: 5, ...soft };
+    expect(proposedIn([original('a', video), resave('b', video)])).toEqual({});
+  });
+
+  test('ten forwarded copies all go to the one original', () => {
+    const perceptualHash = flipBits(hashOf('picture'), [3, 40]);
+    const copies = Array.from({ length: 10 }, (_, n) => resave(`copy${n}`, { perceptualHash }));
+    const { groups, headline } = group([...copies, original('a')]);
+    expect([groups.length, groups[0].keeperId, headline.count]).toEqual([1, 'a', 10]);
+  });
+});
+
+describe('similar items', () => {
+  test('a favourite is kept beside a sharper frame', () => {
+    const assets = [
+      frame('a', 0),
+      frame('b', 1, { sharpness: 900 }),
+      frame('c', 2, { isFavorite: true }),
+    ];
+    expect(group(assets).groups).toMatchObject([
+      { keeperId: 'b', memberIds: ['b', 'a', 'c'], proposedIds: ['a'], reason: 'sharpest' },
+    ]);
+  });
+
+  test('a tie in sharpness goes to the larger picture', () => {
+    expect(proposedIn([frame('a', 0), frame('b', 1, { width: 5000 })])).toEqual({ similar: ['a'] });
+  });
+
+  test.each([
+    ['60 s apart', frame('b', 60), true],
+    ['just over 60 s apart', frame('b', 60.001), false],
+    [
+      '12 bits apart',
+      frame('b', 1, { sceneHash: flipBits(hashOf('scene'), [...Array(12).keys()]) }),
+      true,
+    ],
+    [
+      '13 bits apart',
+      frame('b', 1, { sceneHash: flipBits(hashOf('scene'), [...Array(13).keys()]) }),
+      false,
+    ],
+    ['undated', frame('b', 1, { createdAt: null }), false],
+    ['from a chat', frame('b', 1, { sourceHint: 'chat' }), false],
+    ['without camera metadata', frame('b', 1, { hasCameraMetadata: false }), false],
+    ['of the very same instant', frame('b', 0), false],
+    ['edited within the second', frame('b', 0.4, { isEdited: true, sharpness: 900 }), false],
+    ['flat', frame('b', 1, { isFlat: true }), false],
+    ['a less sharp Live Photo', frame('b', 1, { richness: 'live', sharpness: 100 }), false],
+    ['a video', clip('b', 1, 1), false],
+  ])('a second frame that is %s', (_, other, isGrouped) => {
+    expect(group([frame('a', 0), other]).headline.count).toBe(isGrouped ? 1 : 0);
+  });
+
+  test('matches do not chain through time', () => {
+    const assets = [
+      frame('a', 0, { sharpness: 900 }),
+      frame('b', 50, { sharpness: 800 }),
+      frame('c', 100),
+    ];
+    expect(proposedIn(assets)).toEqual({ similar: ['b'] });
+  });
+
+  test.each([
+    [360, 302, 1],
+    [361, 300, 0],
+    [310, 302.5, 0],
+  ])(
+    'after a 300 s clip, one at %i s lasting %d s makes %i proposals',
+    (start, duration, count) => {
+      expect(group([clip('a', 0, 300), clip('b', start, duration)]).headline.count).toBe(count);
+    },
+  );
+});
+
+describe('single items', () => {
+  test('blurry means under 60 with soft edges', () => {
+    const assets = [
+      asset('blurry', { sharpness: 59.9, isSoft: true }),
+      asset('at60', { sharpness: 60, isSoft: true }),
+      asset('sky', { sharpness: 5 }),
+      asset('black', { ...soft, isFlat: true }),
+      asset('edited', { ...soft, isEdited: true }),
+    ];
+    expect(group(assets).groups).toMatchObject([
+      { category: 'blurry', keeperId: null, proposedIds: ['blurry'] },
+    ]);
+  });
+
+  test('only screenshots more than 90 days old are proposed', () => {
+    const assets = [shot('old', 90.001), shot('at90', 90), shot('undated', 0, { createdAt: null })];
+    expect(proposedIn(assets)).toEqual({ screenshot: ['old'] });
+  });
+
+  test('a new screenshot is proposed nowhere', () => {
+    const alike = { contentHash: 'same', ...soft };
+    expect(proposedIn([shot('a', 10, alike), shot('b', 9, alike)])).toEqual({});
+  });
+
+  test('old screenshots enter only Identical and Old screenshots', () => {
+    const alike = {
+      perceptualHash: hashOf(1),
+      sceneHash: hashOf(1),
+      hasCameraMetadata: false,
+      ...soft,
+    };
+    const assets = [shot('a', 100, alike), shot('b', 100.0001, alike)];
+    const copies = [
+      shot('c', 200, { contentHash: 'same' }),
+      shot('d', 199, { contentHash: 'same' }),
+    ];
+    expect(proposedIn([...assets, ...copies])).toEqual({
+      identical: ['d'],
+      screenshot: ['a', 'b'],
+    });
+  });
+});
+
+describe('the whole library', () => {
+  test('a keeper is not proposed by a later category', () => {
+    expect(proposedIn([copy('a', soft), copy('b', soft)])).toEqual({ identical: ['b'] });
+  });
+
+  test('a missing verdict withholds, from later categories too', () => {
+    const found = group([frame('a', 0, soft), frame('b', 1, soft)], () => undefined);
+    expect([found.groups, found.wanted.length]).toEqual([[], 1]);
+  });
+
+  test('the large list starts at the threshold, is sorted by size and is not in the headline', () => {
+    const sizes = { under: 49_999_999, at: 50_000_000, over: 200_000_000 };
+    const found = group(Object.entries(sizes).map(([id, byteSize]) => asset(id, { byteSize })));
+    expect(found).toMatchObject({ large: ['over', 'at'], headline: { count: 0, bytes: 0 } });
+  });
+
+  test('groups come largest saving first', () => {
+    const assets = [shot('a', 100, { byteSize: 1 }), shot('b', 100, { byteSize: 2 })];
+    expect(group(assets).groups.map(({ proposedBytes }) => proposedBytes)).toEqual([2, 1]);
+  });
+
+  test('a crowd of look-alikes costs at most four looks an item in each category', () => {
+    const pages = Array.from({ length: 600 }, (_, n) =>
+      frame(`page${n}`, n, { perceptualHash: hashOf('page'), hasCameraMetadata: false }),
+    );
+    const looks = { resaved: 0, similar: 0 };
+    const { groups } = group(pages, ({ category }) => ++looks[category] < 0);
+    expect(groups).toEqual([]);
+    expect(Math.min(looks.resaved, looks.similar)).toBeGreaterThan(0);
+    expect(Math.max(looks.resaved, looks.similar)).toBeLessThanOrEqual(4 * pages.length);
+  });
+});
