@@ -1,0 +1,234 @@
+// The whole app below its screens, from scan to trash, on the phone's library and pixels.
+import { createBillingService } from '../../src/billing/billingApi.js';
+import { createTestStore } from '../../src/billing/testStore.js';
+import { DAY_MS, TRASH_REQUEST_LIMIT } from '../../src/constants.js';
+import { phoneLibrary } from '../../src/library/libraryApi.js';
+import { phoneDownscaler } from '../../src/pixels/phoneDownscaler.js';
+import { createPixels } from '../../src/pixels/pixelsApi.js';
+import * as state from '../../src/state/stateApi.js';
+import { createMemoryStorage } from '../../src/storage/memoryStorage.js';
+import * as pictures from '../../tools/pictures/picturesApi.js';
+import { loadTestSkia } from '../support/skia.js';
+import { device, isIos, phone } from './phone.js';
+
+const NOW = Date.UTC(2027, 0, 1);
+const CAMERA = { Make: 'Acme', Model: 'One' };
+const SIZE = { width: 1024, height: 768 };
+
+const daysAgo = (days) => NOW - days * DAY_MS;
+const scene = (seed) => pictures.scene(seed, SIZE);
+const addShot = (bytes, days, fields) =>
+  phone.add({ bytes, ...SIZE, createdAt: daysAgo(days), tags: CAMERA, ...fields });
+
+let services;
+let store;
+
+const dispatch = (action) => store.dispatch(action);
+const select = (selector, ...args) => selector(store.getState(), ...args);
+const pendingIds = () => select(state.selectPending).assets.map(({ id }) => id);
+const proposedIn = (category) =>
+  select(state.selectGroups, category).flatMap((group) => group.proposedIds);
+
+async function launch() {
+  if (store) dispatch(state.enterBackground());
+  store = state.createStore(services);
+  await dispatch(state.launch());
+}
+
+async function scan() {
+  await launch();
+  await dispatch(state.startScan());
+}
+
+// A deletion starts a scan. It is seen through, so that it ends within its own test.
+async function deletePending() {
+  const count = await dispatch(state.deletePending());
+  await dispatch(state.enterForeground());
+  return count;
+}
+
+beforeEach(async () => {
+  store = null;
+  services = {
+    library: phoneLibrary,
+    pixels: createPixels({ Skia: await loadTestSkia(), downscaler: phoneDownscaler }),
+    storage: createMemoryStorage(),
+    billing: createBillingService(createTestStore()),
+    clock: { now: () => NOW },
+  };
+});
+afterEach(() => dispatch(state.enterBackground()));
+
+describe('a scan', () => {
+  test('finds every category and proposes nothing protected, richer or out of reach', async () => {
+    const [twin, starred, edited, live, shared, moment, soft] = await Promise.all(
+      [1, 2, 3, 4, 5, 6, 7].map(scene),
+    );
+    addShot(twin, 300);
+    const copy = addShot(twin, 290, { name: '100% #1.jpg' });
+    const besideStarred = addShot(starred, 280);
+    addShot(starred, 270, { isFavorite: true });
+    const besideEdited = addShot(edited, 260);
+    addShot(edited, 250, { isEdited: true });
+    const besideLive = addShot(live, 240);
+    addShot(live, 230, { isLive: true });
+    addShot(twin, 220, isIos ? { isCloudOnly: true } : { bytes: null });
+
+    addShot(shared, 210);
+    const chatCopy = await pictures.chatCopy(shared, { side: 800 });
+    const resaved = addShot(chatCopy, 200, { tags: {}, width: 800, height: 600 });
+
+    const takes = [
+      addShot(await pictures.retake(moment, 1), 190),
+      addShot(await pictures.retake(moment, 2), 190, { createdAt: daysAgo(190) + 3000 }),
+    ];
+    const blurry = addShot(await pictures.blurred(soft), 180);
+    addShot(await pictures.blurred(twin), 170, { isFavorite: true });
+
+    const addScreenshot = async (seed, createdAt) =>
+      phone.add({ bytes: await pictures.screenshot(seed), isScreenshot: true, createdAt });
+    const old = await addScreenshot(1, daysAgo(100));
+    await addScreenshot(2, daysAgo(10));
+    await addScreenshot(3, null);
+
+    const video = { mediaType: 'video', durationSec: 30, frames: [await scene(8)], ...SIZE };
+    const large = phone.add({ ...video, byteSize: 200e6 });
+
+    await scan();
+    await dispatch(state.buy());
+
+    expect(select(state.selectScanStatus)).toBe('done');
+    expect(proposedIn('identical').sort()).toEqual(
+      [copy, besideStarred, besideEdited, besideLive].sort(),
+    );
+    expect(proposedIn('resaved')).toEqual([resaved]);
+    expect(takes).toContain(proposedIn('similar').join());
+    expect(proposedIn('blurry')).toEqual([blurry]);
+    expect(proposedIn('screenshot')).toEqual([old]);
+    expect(select(state.selectLarge).map(({ id }) => id)).toEqual([large]);
+    expect(select(state.selectSummary).skipped.causes).toEqual(
+      isIos ? { cloudOnly: 1 } : { unreadable: 1 },
+    );
+    expect(JSON.stringify(services.storage.entries())).not.toMatch(/48\.85|Acme|DCIM/);
+  });
+
+  test('of an unchanged library decodes and hashes nothing, even after a restart', async () => {
+    const bytes = await scene(1);
+    [30, 20].forEach((days) => addShot(bytes, days));
+    await scan();
+    device.calls.length = 0;
+    await scan();
+    expect(proposedIn('identical')).toHaveLength(1);
+    expect(new Set(device.calls)).toEqual(new Set(['getPermissions', 'getFSInfo', 'getAssets']));
+  });
+
+  test('on an unpatched binary proposes nothing and says why', async () => {
+    const bytes = await scene(1);
+    [30, 20].forEach((days) => addShot(bytes, days));
+    device.unpatched.add('expo-media-library');
+    await scan();
+    expect(select(state.selectScan)).toMatchObject({ status: 'failed', failure: 'unpatched' });
+    expect(proposedIn('identical')).toEqual([]);
+  });
+});
+
+describe('after accepting a copy', () => {
+  let keeper;
+  let copy;
+  let cropped;
+
+  beforeEach(async () => {
+    const bytes = await scene(1);
+    const middle = { left: 100, top: 100, width: 600, height: 500 };
+    cropped = await pictures.edited(bytes, (image) => image.extract(middle));
+    [keeper, copy] = [addShot(bytes, 30), addShot(bytes, 20)];
+    await scan();
+    dispatch(state.acceptGroup(select(state.selectReview, 'identical').group));
+    expect(pendingIds()).toEqual([copy]);
+  });
+
+  test('an accepted prompt moves it to the trash, and only it', async () => {
+    expect(device.prompts).toEqual([]);
+    expect(await deletePending()).toBe(1);
+    expect(phone.trashedIds()).toEqual([copy]);
+    expect(pendingIds()).toEqual([]);
+    expect(select(state.selectSummary).headline.count).toBe(0);
+  });
+
+  test.each([
+    ['decline', 'declined'],
+    ['fail', 'failed'],
+    ['ignore', 'failed'],
+  ])('when the prompt ends in “%s”, it stays pending as %s', async (answer, failure) => {
+    device.trashAnswer = answer;
+    expect(await deletePending()).toBe(0);
+    expect(select(state.selectNotice)).toMatchObject({ kind: 'notDeleted', failure });
+    expect(pendingIds()).toEqual([copy]);
+  });
+
+  test.each([
+    ['noAccess', () => (device.access = 'limited')],
+    ['unpatched', () => device.unpatched.add('expo-media-library')],
+  ])('with %s, no prompt is shown and the owner is told', async (failure, arrange) => {
+    arrange();
+    expect(await deletePending()).toBe(0);
+    expect(device.prompts).toEqual([]);
+    expect(select(state.selectNotice)).toMatchObject({ kind: 'notDeleted', failure });
+  });
+
+  const CHANGES = {
+    'it is favourited': () => phone.change(copy, { isFavorite: true }),
+    'it is edited': () => phone.edit(copy, cropped),
+    'its keeper is trashed': () => phone.remove(keeper),
+    'its keeper is cropped': () => phone.edit(keeper, cropped),
+    'its keeper can no longer be read': () =>
+      phone.change(keeper, isIos ? { isCloudOnly: true } : { bytes: null }),
+  };
+  const BETWEEN = {
+    nothing: async () => {},
+    'a rescan': () => dispatch(state.startScan()),
+    'a restart': launch,
+    'a restart and a rescan': scan,
+  };
+
+  describe.each(Object.keys(CHANGES))('when %s', (change) => {
+    test.each(Object.keys(BETWEEN))('with %s in between, it is never offered', async (between) => {
+      CHANGES[change]();
+      await BETWEEN[between]();
+      expect(await deletePending()).toBe(0);
+      expect(device.prompts).toEqual([]);
+      expect(pendingIds()).toEqual([]);
+    });
+  });
+});
+
+describe('2,001 pending items', () => {
+  let ids;
+  let scanned;
+
+  beforeEach(async () => {
+    // The second test starts from the first one's cache, which spares it 2,002 decodes.
+    services.storage = createMemoryStorage(scanned);
+    const bytes = await pictures.flat('grey', { width: 8, height: 8 });
+    ids = Array.from({ length: TRASH_REQUEST_LIMIT + 2 }, () => addShot(bytes, 30));
+    await scan();
+    scanned = services.storage.entries();
+    dispatch(state.acceptAll('identical'));
+    expect(pendingIds()).toHaveLength(2001);
+  });
+
+  test('go in two prompts, and leave their keeper', async () => {
+    expect(await deletePending()).toBe(2001);
+    expect(device.prompts.map((prompt) => prompt.length)).toEqual([2000, 1]);
+    expect(await phoneLibrary.list()).toHaveLength(1);
+  });
+
+  test('are checked again before the second prompt', async () => {
+    phone.during('prompt', (_, items) => {
+      const asked = new Set(items.map((item) => item.id));
+      ids.filter((id) => !asked.has(id)).forEach((id) => phone.change(id, { isFavorite: true }));
+    });
+    expect(await deletePending()).toBe(2000);
+    expect(device.prompts).toHaveLength(1);
+  });
+});
