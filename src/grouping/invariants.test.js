@@ -124,14 +124,12 @@ test('the listing order changes nothing', () => {
 });
 
 test('the listing order changes nothing in a crowd too large to compare in full', () => {
-  const crowd = fc
-    .sample(bits(4), 700)
-    .map((flips, n) =>
-      asset(`id${n}`, {
-        perceptualHash: flipBits(hashOf(0), flips),
-        hasCameraMetadata: n % 3 === 0,
-      }),
-    );
+  const crowd = fc.sample(bits(4), 700).map((flips, n) =>
+    asset(`id${n}`, {
+      perceptualHash: flipBits(hashOf(0), flips),
+      hasCameraMetadata: n % 3 === 0,
+    }),
+  );
   const found = group(crowd, truth);
   expect(found.headline.count).toBeGreaterThan(300);
   expect(group(fc.sample(fc.shuffledSubarray(crowd, { minLength: 700 }), 1)[0], truth)).toEqual(

@@ -1,6 +1,5 @@
 import { ANALYSIS_VERSION } from '../analysis/analysisApi.js';
 import { MAX_LOOKS_PER_ITEM } from '../constants.js';
-import { createTable } from '../storage/storageApi.js';
 
 // The name carries the analysis that made the numbers, so that two analyses never mix.
 const PREFIX = 'cache.';
@@ -84,9 +83,9 @@ export function assetOf(row, entry, { wasSeenEdited, isSkipped }) {
 }
 
 /** What the scan has measured, by id and modification date, and the edits that it saw happen. */
-export function createCache({ storage, onTrouble }) {
-  const entries = createTable({ storage, name: NAME, isRow, isDisposable: true, onTrouble });
-  const edits = createTable({ storage, name: 'edits', isRow: () => true, onTrouble });
+export function createCache(saved) {
+  const entries = saved.table({ name: NAME, isRow, isDisposable: true });
+  const edits = saved.table({ name: 'edits', isRow: () => true });
 
   function update(id, column, value) {
     const entry = entries.get(id);
@@ -96,15 +95,12 @@ export function createCache({ storage, onTrouble }) {
 
   return {
     async load() {
-      const isOutdated = (key) => key.startsWith(PREFIX) && !key.startsWith(`${NAME}/`);
-      const outdated = (await storage.getAllKeys()).filter(isOutdated);
-      await Promise.allSettled(outdated.map((key) => storage.removeItem(key)));
+      await saved.discard((key) => key.startsWith(PREFIX) && !key.startsWith(`${NAME}/`));
       await edits.load();
       await entries.load();
     },
 
-    // Edits go first: once the new entry is saved, nothing else shows that the file changed.
-    save: async () => (await edits.save()) && entries.save(),
+    save: saved.save,
 
     currentEntry(row) {
       const entry = entries.get(row.id);

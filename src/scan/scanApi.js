@@ -1,4 +1,5 @@
 import { SCAN_CONCURRENCY } from '../constants.js';
+import { createSavedData } from '../storage/storageApi.js';
 import { createCache } from './cache.js';
 import { runScan } from './scanRun.js';
 
@@ -8,14 +9,14 @@ const ignore = () => {};
  * The scanner. All that it learns goes into the cache, so resuming is simply scanning again.
  *
  * `onProgress({ phase, processed, total })` follows the phases reading, hashing and comparing.
- * `onResults` gets the groups so far at each round, `onTrouble` a storage problem's kind.
+ * `onResults` gets the groups so far at each round, `onLook` each second look that is taken.
  */
 export function createScanner({
   storage,
+  saved = createSavedData(storage),
   concurrency = SCAN_CONCURRENCY,
   onProgress = ignore,
   onResults = ignore,
-  onTrouble = ignore,
   onLook = ignore,
   ...services
 }) {
@@ -27,7 +28,7 @@ export function createScanner({
   let running = null;
 
   async function loadCache() {
-    const loading = createCache({ storage, onTrouble });
+    const loading = createCache(saved);
     await loading.load();
     return loading;
   }

@@ -11,7 +11,7 @@ import { survey } from './survey.js';
 const MAX_SCAN_ROUNDS = 12;
 
 /**
- * One scan, in rounds: list the library, group what is known, then do the first kind of work left.
+ * One scan, in rounds: list the library, group what is known, then do the work that this shows.
  * The last round finds none, so the results always rest on a fresh listing with fresh flags.
  * Resolves to the results, or to null once `run.isStopped` is set.
  */
@@ -51,11 +51,12 @@ export async function runScan(context) {
       return results;
     }
 
-    // Copies of one file would pass for re-saves until hashed, so the second looks come last.
     if (unread.length + unhashed.length > 0) {
       await inBatches('reading', unread, reader.analyse, total);
       await inBatches('hashing', (await takeStock()).unhashed, reader.hash);
-    } else {
+    }
+    // Until they are hashed, copies of one file would want second looks that they do not need.
+    if (unhashed.length === 0) {
       await inBatches('comparing', wanted, createExaminer({ ...context, reader }));
     }
   }

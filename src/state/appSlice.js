@@ -9,8 +9,7 @@ export const appSlice = createSlice({
     settings: DEFAULT_SETTINGS,
     entitlement: { pro: false, transactionId: null, verifiedAt: null },
     freeBytes: null,
-    // Lasting trouble with saved data: storageFull or damagedData.
-    trouble: null,
+    savedData: { isFull: false, isDamaged: false },
     // The latest thing to tell the owner once: { key, kind, ...details }.
     notice: null,
     isDeleting: false,
@@ -19,6 +18,9 @@ export const appSlice = createSlice({
   },
   reducers: {
     appChanged: (state, { payload }) => Object.assign(state, payload),
+    troubleFound(state, { payload }) {
+      Object.assign(state.savedData, payload);
+    },
     noticeRaised(state, { payload }) {
       state.notice = { ...payload, key: (state.notice?.key ?? 0) + 1 };
     },
@@ -28,4 +30,4 @@ export const appSlice = createSlice({
   },
 });
 
-export const { appChanged, noticeRaised, dismissNotice } = appSlice.actions;
+export const { appChanged, troubleFound, noticeRaised, dismissNotice } = appSlice.actions;

@@ -39,19 +39,19 @@ export const enterForeground = () => async (dispatch, getState, extra) => {
 
 const loadSaved =
   () =>
-  async (dispatch, getState, { records, markTable }) => {
+  async (dispatch, getState, { saved, markTable }) => {
     const { app, scan } = getState();
     const [settings, entitlement, scanState, { summary }, marks] = await Promise.all([
-      records.load('settings', app.settings),
-      records.load('entitlement', app.entitlement),
-      records.load('scanState', scan),
-      records.load('summary', { summary: null }),
+      saved.loadRecord('settings', app.settings),
+      saved.loadRecord('entitlement', app.entitlement),
+      saved.loadRecord('scanState', scan),
+      saved.loadRecord('summary', { summary: null }),
       markTable.load(),
     ]);
     dispatch(appChanged({ settings, entitlement }));
     dispatch(scanChanged(scanState));
     dispatch(reviewChanged({ marks, savedSummary: summary }));
-    await records.save('settings', settings);
+    await saved.saveRecord('settings', settings);
   };
 
 /** Opens what was saved, then carries on as on a return to the foreground. */

@@ -1,6 +1,5 @@
 import { isPendingMark, KEPT } from '../grouping/groupingApi.js';
 import { runInSlices } from '../slices.js';
-import { createTable } from '../storage/storageApi.js';
 
 // A kept asset is saved as [id]. A pending one is
 // [id, modifiedAt, byteSize, category, wasKept], then its keeper's id, modifiedAt and byteSize if it has one.
@@ -21,9 +20,9 @@ function markOf(row) {
 }
 
 /** The owner's decisions on the device, one row for each asset. */
-export function createMarkTable({ storage, onTrouble }) {
+export function createMarkTable(saved) {
   const isRow = (row) => ROW_LENGTHS.includes(row.length);
-  const table = createTable({ storage, name: 'decisions', isRow, onTrouble });
+  const table = saved.table({ name: 'decisions', isRow });
   return {
     async load() {
       await table.load();
@@ -34,7 +33,7 @@ export function createMarkTable({ storage, onTrouble }) {
 
     save(changes) {
       changes.forEach(([id, mark]) => (mark ? table.put(rowOf(id, mark)) : table.delete(id)));
-      return table.save();
+      return saved.save();
     },
   };
 }

@@ -9,12 +9,12 @@ export const loadPrice =
 /** Resolves to `unlocked`, `notOwned`, `cancelled` or `unavailable`. A failure changes nothing. */
 const askStore =
   (method) =>
-  async (dispatch, _, { billing, records }) => {
+  async (dispatch, _, { billing, saved }) => {
     try {
       const { pro, transactionId, verifiedAt } = await billing[method]();
       const entitlement = { pro, transactionId, verifiedAt };
       dispatch(appChanged({ entitlement }));
-      await records.save('entitlement', entitlement);
+      await saved.saveRecord('entitlement', entitlement);
       return pro ? 'unlocked' : 'notOwned';
     } catch (error) {
       return error?.kind === 'cancelled' ? 'cancelled' : 'unavailable';

@@ -12,11 +12,11 @@ export const checkAccess =
 
 const scan =
   (retriesSkipped) =>
-  async (dispatch, getState, { scanner, records, clock }) => {
+  async (dispatch, getState, { scanner, saved, clock }) => {
     if (selectAccess(getState()) !== 'full') return;
     function moveTo(changes) {
       dispatch(scanChanged({ phase: null, failure: null, ...changes }));
-      return records.save('scanState', getState().scan);
+      return saved.saveRecord('scanState', getState().scan);
     }
 
     if (selectScanStatus(getState()) !== 'running') {

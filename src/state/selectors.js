@@ -17,12 +17,17 @@ export const selectSettings = (state) => state.app.settings;
 export const selectEntitlement = (state) => state.app.entitlement;
 export const selectIsPro = (state) => state.app.entitlement.pro === true;
 export const selectFreeBytes = (state) => state.app.freeBytes;
-export const selectTrouble = (state) => state.app.trouble;
 export const selectNotice = (state) => state.app.notice;
 export const selectIsDeleting = (state) => state.app.isDeleting;
 export const selectLastDeletion = (state) => state.app.lastDeletion;
 export const selectScan = (state) => state.scan;
 export const selectScanStatus = (state) => state.scan.status;
+
+/** Lasting trouble with saved data: storageFull, damagedData or null. */
+export function selectTrouble({ app: { savedData } }) {
+  if (savedData.isFull) return 'storageFull';
+  return savedData.isDamaged ? 'damagedData' : null;
+}
 
 const selectResults = (state) => state.review.results;
 const selectAllGroups = (state) => state.review.groups;

@@ -1,7 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createScanner } from '../scan/scanApi.js';
-import { createRecords } from '../storage/storageApi.js';
-import { appChanged, appSlice } from './appSlice.js';
+import { createSavedData } from '../storage/storageApi.js';
+import { appSlice, troubleFound } from './appSlice.js';
 import { createMarkTable } from './markTable.js';
 import { showResults } from './results.js';
 import { reviewSlice } from './reviewSlice.js';
@@ -9,31 +9,29 @@ import { scanChanged, scanSlice } from './scanSlice.js';
 import { selectHasResults, selectSummary } from './selectors.js';
 
 /** Saves Home's counts whenever they change, for the next launch to show at once. */
-function keepSummarySaved(store, records) {
-  let saved;
+function keepSummarySaved(store, saved) {
+  let summary;
   store.subscribe(() => {
     const state = store.getState();
-    if (!selectHasResults(state) || selectSummary(state) === saved) return;
-    saved = selectSummary(state);
-    records.save('summary', { summary: saved });
+    if (!selectHasResults(state) || selectSummary(state) === summary) return;
+    summary = selectSummary(state);
+    saved.saveRecord('summary', { summary });
   });
 }
 
 export function createStore({ library, pixels, storage, billing, clock }) {
-  const onTrouble = (trouble) => store.dispatch(appChanged({ trouble }));
-  const records = createRecords({ storage, onTrouble });
-  const markTable = createMarkTable({ storage, onTrouble });
+  const saved = createSavedData(storage, (trouble) => store.dispatch(troubleFound(trouble)));
+  const markTable = createMarkTable(saved);
   const scanner = createScanner({
     library,
     pixels,
-    storage,
+    saved,
     clock,
-    onTrouble,
     onProgress: (progress) => store.dispatch(scanChanged(progress)),
     onResults: (results, run) => store.dispatch(showResults(results, run)),
   });
 
-  const extraArgument = { library, billing, clock, scanner, records, markTable, session: {} };
+  const extraArgument = { library, billing, clock, scanner, saved, markTable, session: {} };
   const store = configureStore({
     reducer: { app: appSlice.reducer, scan: scanSlice.reducer, review: reviewSlice.reducer },
     // The development checks walk the whole state at each action, and it holds a whole library.
@@ -41,6 +39,6 @@ export function createStore({ library, pixels, storage, billing, clock }) {
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
     devTools: false,
   });
-  keepSummarySaved(store, records);
+  keepSummarySaved(store, saved);
   return store;
 }

@@ -1,2 +1,39 @@
-export { createRecords } from './records.js';
-export { createTable } from './table.js';
+import { decode } from './format.js';
+import { createTable } from './table.js';
+import { createWriter } from './writer.js';
+
+/**
+ * What the app saves, over AsyncStorage or its stand-in. No call rejects for a bad value or a full
+ * disk: `onTrouble` is told `{ isFull }` after each save, and `{ isDamaged }` for a value that is lost.
+ */
+export function createSavedData(storage, onTrouble = () => {}) {
+  const writer = createWriter(storage, onTrouble);
+  const onDamage = () => onTrouble({ isDamaged: true });
+
+  return {
+    save: writer.save,
+
+    table: (options) => createTable({ ...options, storage, writer, onDamage }),
+
+    // A record has a key to itself, so that damage to one costs no other.
+    async loadRecord(key, fallback) {
+      try {
+        const text = await storage.getItem(key);
+        return text === null ? fallback : { ...fallback, ...decode(text) };
+      } catch {
+        onDamage();
+        return fallback;
+      }
+    },
+
+    saveRecord(key, value) {
+      writer.touch(key, () => value);
+      return writer.save();
+    },
+
+    async discard(isOutdated) {
+      const keys = (await storage.getAllKeys()).filter(isOutdated);
+      await Promise.allSettled(keys.map((key) => storage.removeItem(key)));
+    },
+  };
+}

@@ -1,6 +1,6 @@
 import { ROWS_PER_SHARD } from '../constants.js';
 import { inSlice } from '../slices.js';
-import { decode, encode } from './format.js';
+import { decode } from './format.js';
 
 /**
  * Rows in memory, saved in shards named `NAME/0`, `NAME/1`… A row is an array that starts with its id.
@@ -8,16 +8,17 @@ import { decode, encode } from './format.js';
  * Shards fill in order of arrival and a row never moves, so a batch rewrites one or two of them.
  * A damaged shard of a disposable table is reused. Any other is reported and left as it is.
  */
-export function createTable({ storage, name, isRow, isDisposable = false, onTrouble }) {
+export function createTable({ name, isRow, isDisposable = false, storage, writer, onDamage }) {
   const shards = [];
   const shardOf = new Map();
-  const unsaved = new Set();
   let nextNumber = 0;
   let filling = null;
-  let lastSave = Promise.resolve(true);
+
+  const touch = (shard) => writer.touch(shard.key, shard.dataOf, isDisposable);
 
   function addShard(key) {
-    const shard = { key, rows: new Map() };
+    const rows = new Map();
+    const shard = { key, rows, dataOf: () => Array.from(rows.values()) };
     shards.push(shard);
     return shard;
   }
@@ -46,8 +47,8 @@ export function createTable({ storage, name, isRow, isDisposable = false, onTrou
         const text = await storage.getItem(key);
         await inSlice(() => adopt(key, text));
       } catch {
-        if (isDisposable) unsaved.add(addShard(key));
-        else onTrouble('damagedData');
+        if (isDisposable) touch(addShard(key));
+        else onDamage();
       }
     }
   }
@@ -58,20 +59,6 @@ export function createTable({ storage, name, isRow, isDisposable = false, onTrou
     return (filling = shards.find(hasRoom) ?? addShard(`${name}/${nextNumber++}`));
   }
 
-  async function writeUnsaved() {
-    for (const shard of unsaved) {
-      unsaved.delete(shard);
-      try {
-        await storage.setItem(shard.key, await inSlice(() => encode([...shard.rows.values()])));
-      } catch {
-        unsaved.add(shard);
-        onTrouble('storageFull');
-        return false;
-      }
-    }
-    return true;
-  }
-
   return {
     load,
     get: (id) => shardOf.get(id)?.rows.get(id),
@@ -80,13 +67,13 @@ export function createTable({ storage, name, isRow, isDisposable = false, onTrou
       const shard = shardOf.get(row[0]) ?? shardWithRoom();
       shardOf.set(row[0], shard);
       shard.rows.set(row[0], row);
-      unsaved.add(shard);
+      touch(shard);
     },
 
     // The id keeps its shard, so that a kill between two writes cannot leave it in two.
     delete(id) {
       const shard = shardOf.get(id);
-      if (shard?.rows.delete(id)) unsaved.add(shard);
+      if (shard?.rows.delete(id)) touch(shard);
     },
 
     *each(visit) {
@@ -95,8 +82,5 @@ export function createTable({ storage, name, isRow, isDisposable = false, onTrou
         yield;
       }
     },
-
-    /** Resolves to whether all is saved. What is not stays in memory for the next try. */
-    save: () => (lastSave = lastSave.then(writeUnsaved)),
   };
 }

@@ -1,0 +1,162 @@
+import { createDevice, writesDone } from '../../test/support/device.js';
+import { drawPictures } from '../../test/support/roll.js';
+import { createMemoryLibrary } from '../library/memoryLibrary.js';
+import * as app from '../state/stateApi.js';
+import { deleteItems } from './deletionApi.js';
+
+let roll;
+beforeAll(async () => (roll = await drawPictures()));
+
+/** `copy` is pending in favour of `keeper`, and `junk` is pending by itself. */
+async function withPending(host) {
+  const big = { byteSize: 60e6 };
+  const items = [
+    roll.item('keeper', 'lake', 0, big),
+    roll.item('copy', 'lake', 1, big),
+    roll.item('junk', 'blurred', 900),
+  ];
+  const device = await createDevice({ items, pixels: roll.pixels, host }).launchAndScan();
+  device.accept('identical');
+  device.accept('blurry');
+  await writesDone();
+  return device;
+}
+
+describe('between the swipe and the prompt', () => {
+  const cropped = (id) => ({ id, modifiedAt: 2, byteSize: 5, bytes: roll.pictures.field.bytes });
+  const put = (fields) => (library) => library.put([fields]);
+  const CHANGES = {
+    'the item is favourited': [put({ id: 'copy', isFavorite: true }), 'protected'],
+    'the item is edited': [put({ id: 'copy', isEdited: true }), 'protected'],
+    'the item is edited with no flag': [
+      (library) => library.put([cropped('copy')]),
+      /changed|protected/,
+    ],
+    'the keeper is removed': [(library) => library.remove(['keeper']), 'keeperGone'],
+    'the keeper is cropped': [(library) => library.put([cropped('keeper')]), 'keeperChanged'],
+    "only the keeper's size changes": [put({ id: 'keeper', byteSize: 5 }), 'keeperChanged'],
+    'the keeper can no longer be read': [put({ id: 'keeper', isCloudOnly: true }), 'keeperChanged'],
+  };
+  const INTERLUDES = {
+    nothing: async () => {},
+    'a rescan': (device) => device.dispatch(app.startScan()),
+    'a restart': (device) => device.launch(),
+    'a rescan and a restart': async (device) => {
+      await device.dispatch(app.startScan());
+      await writesDone();
+      await device.launch();
+    },
+  };
+
+  describe.each(Object.entries(CHANGES))('%s', (_, [change, reason]) => {
+    test.each(Object.entries(INTERLUDES))('then %s: the item stays', async (name, interlude) => {
+      const device = await withPending();
+      change(device.library);
+      await interlude(device);
+      await device.dispatch(app.deletePending());
+
+      expect(await device.libraryIds()).toContain('copy');
+      expect(await device.libraryIds()).not.toContain('junk');
+      expect(device.pendingIds()).toEqual([]);
+      // After a restart the owner has already been told, by the rescan before it.
+      if (name === 'a rescan and a restart') return;
+      expect(Object.keys(device.select(app.selectNotice).reasons)).toEqual([
+        expect.stringMatching(reason),
+      ]);
+    });
+  });
+
+  test('the keeper is sent to Confirm too: the copy stays', async () => {
+    const device = await withPending();
+    device.dispatch(app.queueLarge(['keeper']));
+    await device.dispatch(app.deletePending());
+    expect(await device.libraryIds()).toEqual(['copy']);
+  });
+
+  test('access is limited: nothing is taken for deleted', async () => {
+    const device = await withPending();
+    device.library.setAccess('limited');
+    expect(await device.dispatch(app.deletePending())).toBe(0);
+    expect([device.pendingIds(), device.select(app.selectAccess)]).toEqual([
+      ['copy', 'junk'],
+      'limited',
+    ]);
+  });
+});
+
+describe("the system's answer", () => {
+  test('when items go they leave the groups, and undo ends', async () => {
+    const device = await withPending();
+    expect(await device.dispatch(app.deletePending())).toBe(2);
+    expect(device.select(app.selectSummary)).toMatchObject({
+      headline: { count: 0 },
+      large: { count: 1 },
+    });
+    expect([await device.libraryIds(), device.dispatch(app.undo())]).toEqual([['keeper'], null]);
+  });
+
+  test.each([
+    ['a decline', () => Promise.reject({ kind: 'declined' }), 'declined'],
+    ['an error', () => Promise.reject(new Error('busy')), 'failed'],
+    ['success with nothing gone', async () => {}, 'failed'],
+  ])('after %s the items stay pending', async (_, trash, failure) => {
+    const device = await withPending();
+    device.library.trash = trash;
+    await device.launch();
+    expect(await device.dispatch(app.deletePending())).toBe(0);
+    expect(device.pendingIds()).toEqual(['copy', 'junk']);
+    expect(device.select(app.selectNotice)).toMatchObject({ kind: 'notDeleted', failure });
+  });
+
+  test('an error with some items gone counts those', async () => {
+    const device = await withPending({
+      async askTrash() {
+        device.library.remove(['junk']);
+        throw new Error('busy');
+      },
+    });
+    expect([await device.dispatch(app.deletePending()), device.pendingIds()]).toEqual([
+      1,
+      ['copy'],
+    ]);
+  });
+
+  test('a second press while the prompt is up asks nothing', async () => {
+    const askTrash = jest.fn(async () => true);
+    const device = await withPending({ askTrash });
+    const presses = [1, 2].map(() => device.dispatch(app.deletePending()));
+    expect(await Promise.all(presses)).toEqual([2, 0]);
+    expect(askTrash).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('more than one request holds', () => {
+  const records = Array.from({ length: 2002 }, (_, n) => ({
+    id: `id${n}`,
+    modifiedAt: 0,
+    byteSize: 1,
+  }));
+
+  test('each request has its own last check', async () => {
+    const sizes = [];
+    async function askTrash(ids) {
+      sizes.push(ids.length);
+      library.put([{ id: 'id2001', isFavorite: true }]);
+      return true;
+    }
+    const library = createMemoryLibrary({ items: records, host: { askTrash } });
+    const { spared } = await deleteItems(library, records);
+    expect([sizes, spared]).toEqual([[2000, 1], [{ id: 'id2001', reason: 'protected' }]]);
+  });
+
+  test('a decline ends the asking', async () => {
+    const askTrash = jest.fn(async () => false);
+    const library = createMemoryLibrary({ items: records, host: { askTrash } });
+    expect(await deleteItems(library, records)).toEqual({
+      deletedIds: [],
+      spared: [],
+      failure: 'declined',
+    });
+    expect(askTrash).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,83 @@
+import { createBillingService } from '../../src/billing/billingApi.js';
+import { createTestStore } from '../../src/billing/testStore.js';
+import { createMemoryLibrary } from '../../src/library/memoryLibrary.js';
+import { createScanner } from '../../src/scan/scanApi.js';
+import * as app from '../../src/state/stateApi.js';
+import { createMemoryStorage } from '../../src/storage/memoryStorage.js';
+import { NOW } from './assets.js';
+
+const clock = { now: () => NOW };
+const stores = [];
+afterEach(() => stores.splice(0).forEach((store) => store.dispatch(app.enterBackground())));
+
+/**
+ * A stand-in phone, on which the app can be launched again and again. `calls` lists the reads of
+ * files, and `beforeCall(name, id)` lets a test act, fail or hang in the middle of one.
+ */
+export function createDevice({ items, pixels, host, storage = createMemoryStorage() }) {
+  const library = createMemoryLibrary({ items, host });
+  const device = { library, storage, calls: [], beforeCall: () => {} };
+
+  const watched =
+    (name, call) =>
+    async (file, ...rest) => {
+      device.calls.push([name, file.id]);
+      await device.beforeCall(name, file.id);
+      return call(file, ...rest);
+    };
+  const services = () => ({
+    clock,
+    storage: device.storage,
+    library: {
+      ...library,
+      open: watched('open', library.open),
+      sha256: watched('hash', library.sha256),
+    },
+    pixels: { photo: watched('decode', pixels.photo), frames: watched('decode', pixels.frames) },
+  });
+
+  return Object.assign(device, {
+    idsRead: (name) => device.calls.filter((call) => call[0] === name).map(([, id]) => id),
+    createScanner: (options) => createScanner({ ...services(), ...options }),
+
+    /** A new process over the same library and storage, before it has loaded anything. */
+    start() {
+      device.store?.dispatch(app.enterBackground());
+      const billing = createBillingService(createTestStore());
+      stores.push((device.store = app.createStore({ ...services(), billing })));
+    },
+
+    async launch() {
+      device.start();
+      await device.dispatch(app.launch());
+    },
+
+    async launchAndScan({ isPro = true } = {}) {
+      await device.launch();
+      if (isPro) await device.dispatch(app.buy());
+      await device.dispatch(app.startScan());
+      return device;
+    },
+
+    dispatch: (action) => device.store.dispatch(action),
+    select: (selector, ...args) => selector(device.store.getState(), ...args),
+    groups: () => device.store.getState().review.groups,
+    nextGroup: (category) => device.select(app.selectReview, category).group,
+    accept: (category) => device.dispatch(app.acceptGroup(device.nextGroup(category))),
+    pendingIds: () =>
+      device
+        .select(app.selectPending)
+        .assets.map(({ id }) => id)
+        .sort(),
+    libraryIds: async () => (await library.list()).map(({ id }) => id).sort(),
+  });
+}
+
+/** What a first scan of the device's library gives, with nothing saved. */
+export async function cleanScanOf(device, pixels) {
+  const { library } = device;
+  return createScanner({ library, pixels, clock, storage: createMemoryStorage() }).scan();
+}
+
+/** Lets the writes that a decision began reach storage. */
+export const writesDone = () => new Promise((resolve) => setTimeout(resolve, 5));
