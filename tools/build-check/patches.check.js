@@ -1,0 +1,128 @@
+// No compiler for either phone runs here, so these checks stand in for one as far as they can.
+import assert from 'node:assert/strict';
+import { cpSync, readdirSync, writeFileSync } from 'node:fs';
+import { extname, join } from 'node:path';
+import { describe, test } from 'node:test';
+import { Language, Parser } from 'web-tree-sitter';
+import { autolinked, read, ROOT, run, scratchFolder } from './project.js';
+
+const GRAMMARS = { '.swift': 'swift', '.kt': 'kotlin' };
+
+// What the app's JavaScript reads, which only a patch provides.
+const PATCHED_NAMES = {
+  'expo-image': { '.swift': ['"loadsUncached"'], '.kt': ['"loadsUncached"'] },
+  'expo-media-library': {
+    '.swift': [
+      '"readsInPlace"',
+      'var inPlace',
+      '"isFavorite"',
+      '"hasAdjustments"',
+      '"representsBurst"',
+      '"hasAlternatePhoto"',
+    ],
+    '.kt': ['StaticAsyncFunction("trash")', 'createTrashRequest', '"isFavorite"', 'TAG_XMP'],
+  },
+};
+
+const patches = readdirSync(join(ROOT, 'patches')).map((file) => {
+  const [name, version] = file.replace(/\.patch$/, '').split('+');
+  const files = Array.from(
+    read(ROOT, 'patches', file).matchAll(/^\+\+\+ b\/(.+)$/gm),
+    ([, path]) => path,
+  );
+  return { name, version, files };
+});
+
+// Reversing the patches in a copy gives the published source, and fails unless they were applied.
+const published = scratchFolder();
+writeFileSync(join(published, 'package.json'), '{}');
+cpSync(join(ROOT, 'patches'), join(published, 'patches'), { recursive: true });
+for (const { name, files } of patches) {
+  for (const file of [...files, `node_modules/${name}/package.json`]) {
+    cpSync(join(ROOT, file), join(published, file));
+  }
+}
+await run('patch-package', ['--reverse', '--error-on-fail'], { cwd: published });
+
+const [apple, android] = await Promise.all([autolinked('apple'), autolinked('android')]);
+await Parser.init();
+
+const parsers = {};
+for (const [extension, grammar] of Object.entries(GRAMMARS)) {
+  const file = join(ROOT, `node_modules/tree-sitter-wasms/out/tree-sitter-${grammar}.wasm`);
+  parsers[extension] = new Parser().setLanguage(await Language.load(file));
+}
+
+// The grammars lag behind the languages, so a file is held to the errors it had before the patch.
+function errorsIn(source, extension) {
+  const count = (node) =>
+    Number(node.isError || node.isMissing) +
+    (node.hasError ? node.children.reduce((sum, child) => sum + count(child), 0) : 0);
+  return count(parsers[extension].parse(source).rootNode);
+}
+
+// Gradle matches each pattern against a project's whole name, and CocoaPods against a package's.
+const isFromSource = ({ configuration }, name) =>
+  configuration.buildFromSource.some((pattern) => new RegExp(`^${pattern}$`).test(name));
+
+test('the patches are those that the app relies on', () => {
+  assert.deepEqual(patches.map(({ name }) => name).sort(), Object.keys(PATCHED_NAMES));
+});
+
+for (const { name, version, files } of patches) {
+  describe(`the patch of ${name}`, () => {
+    test('is for the installed version, which is pinned', () => {
+      assert.equal(JSON.parse(read(ROOT, 'node_modules', name, 'package.json')).version, version);
+      assert.equal(JSON.parse(read(ROOT, 'package.json')).dependencies[name], version);
+    });
+
+    test('is applied, and adds no syntax error', () => {
+      for (const file of files) {
+        const [before, after] = [read(published, file), read(ROOT, file)];
+        assert.notEqual(after, before, `${file} is not patched`);
+        assert.ok(errorsIn(after, extname(file)) <= errorsIn(before, extname(file)), file);
+      }
+    });
+
+    test('provides every name that the app reads', () => {
+      for (const [extension, names] of Object.entries(PATCHED_NAMES[name])) {
+        const sources = files.filter((file) => extname(file) === extension);
+        const countIn = (root, text) =>
+          sources
+            .map((file) => read(root, file))
+            .join()
+            .split(text).length;
+        for (const text of names) assert.ok(countIn(ROOT, text) > countIn(published, text), text);
+      }
+    });
+
+    test('is built from source on both systems', () => {
+      const moduleIn = ({ modules }) => modules.find(({ packageName }) => packageName === name);
+      assert.ok(isFromSource(apple, moduleIn(apple).packageName));
+      for (const project of moduleIn(android).projects)
+        assert.ok(isFromSource(android, project.name));
+    });
+  });
+}
+
+test('the parsers notice a missing brace', () => {
+  assert.ok(errorsIn('func f() { if true { }', '.swift') > 0);
+  assert.ok(errorsIn('fun f() { if (true) { }', '.kt') > 0);
+});
+
+// A prebuilt pod brings its own SDWebImage, and autolinking then empties the one that expo-image
+// needs in order to compile.
+test('every pod that shares SDWebImage with expo-image is built from source', () => {
+  const sharers = apple.modules.filter(({ pods }) =>
+    pods.some(({ podspecDir, podName }) =>
+      /SDWebImage/.test(read(podspecDir, `${podName}.podspec`)),
+    ),
+  );
+  assert.ok(sharers.length > 0);
+  for (const { packageName } of sharers) assert.ok(isFromSource(apple, packageName), packageName);
+});
+
+test('no module for over-the-air updates is linked', () => {
+  const names = [...apple.modules, ...android.modules].map(({ packageName }) => packageName);
+  assert.ok(!names.includes('expo-updates'));
+});
