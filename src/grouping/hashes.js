@@ -4,7 +4,7 @@ const highOf = (hash) => parseInt(hash.slice(0, 8), 16);
 const lowOf = (hash) => parseInt(hash.slice(8), 16);
 
 // On Hermes a table look-up is several times faster than counting bits by arithmetic.
-const BITS = new Uint8Array(1 << 16);
+export const BITS = new Uint8Array(1 << 16);
 for (let value = 1; value < BITS.length; value++) BITS[value] = BITS[value >> 1] + (value & 1);
 
 /** The Hamming distance, given the XOR of each half of two hashes. */

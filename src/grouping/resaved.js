@@ -1,9 +1,12 @@
-import { RESAVED_MAX_DISTANCE } from '../constants.js';
+import { MAX_LOOKS_PER_ITEM, RESAVED_MAX_DISTANCE } from '../constants.js';
 import { each } from '../steps.js';
 import { createHashIndex } from './hashIndex.js';
 import { matchedGroups } from './matching.js';
 import { createShortlists } from './shortlists.js';
 import { byOldest, isComparable, isFromChat, isSameKind, pixelsOf } from './traits.js';
+
+// Chat apps round a picture's sides, some to a multiple of 16. Beyond that it is a crop.
+const SHAPE_TOLERANCE = 0.03;
 
 const isCameraOriginal = (asset) => asset.hasCameraMetadata && !isFromChat(asset);
 
@@ -14,10 +17,17 @@ const byKeeperRank = (a, b) =>
   b.byteSize - a.byteSize ||
   byOldest(a, b);
 
+// An item that may go on to Similar leaves one of its looks for that.
+const looksAllowed = (item) => MAX_LOOKS_PER_ITEM - (isFromChat(item) ? 0 : 1);
+
+// Long side over short, since Android may list a turned photo's sides either way round.
+const shapeOf = ({ width, height }) => (width > height ? width / height : height / width);
+
 /** Only the degraded copy may go. */
 const fits = (item, keeper) =>
   !isCameraOriginal(item) &&
   pixelsOf(item) <= pixelsOf(keeper) &&
+  Math.abs(shapeOf(item) / shapeOf(keeper) - 1) <= SHAPE_TOLERANCE &&
   (item.contentHash === null || item.contentHash !== keeper.contentHash) &&
   isSameKind(item, keeper);
 
@@ -27,7 +37,7 @@ function reasonFor(keeper, runnerUp) {
 }
 
 function* search(pool) {
-  const shortlists = createShortlists(pool, { fits, byKeeperRank });
+  const shortlists = createShortlists(pool, { fits, byKeeperRank, looksAllowed });
   const hashIndex = yield* createHashIndex(pool, RESAVED_MAX_DISTANCE, byKeeperRank);
   yield* each(pool, (asset, index) => {
     if (isCameraOriginal(asset)) return;

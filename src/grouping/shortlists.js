@@ -1,8 +1,7 @@
-import { MAX_LOOKS_PER_ITEM } from '../constants.js';
 import { addTo, each } from '../steps.js';
 
 /** For each asset of `pool`, the few nearest that could be kept in its place. */
-export function createShortlists(pool, { fits, byKeeperRank }) {
+export function createShortlists(pool, { fits, byKeeperRank, looksAllowed }) {
   const lists = new Array(pool.length).fill(null);
   // The distance that a newcomer must reach, once a list is full.
   const bars = new Uint8Array(pool.length).fill(0xff);
@@ -13,15 +12,16 @@ export function createShortlists(pool, { fits, byKeeperRank }) {
     const keeper = pool[other];
     if (byKeeperRank(keeper, item) > 0 || !fits(item, keeper)) return;
 
+    const room = looksAllowed(item);
     const list = (lists[index] ??= []);
     let place = list.length;
     for (; place > 0; place--) {
       const ahead = list[place - 1];
       if ((ahead.distance - distance || byKeeperRank(ahead.keeper, keeper)) < 0) break;
-      if (place < MAX_LOOKS_PER_ITEM) list[place] = ahead;
+      if (place < room) list[place] = ahead;
     }
-    if (place < MAX_LOOKS_PER_ITEM) list[place] = { other, keeper, distance };
-    if (list.length === MAX_LOOKS_PER_ITEM) bars[index] = list[list.length - 1].distance;
+    if (place < room) list[place] = { other, keeper, distance };
+    if (list.length === room) bars[index] = list[list.length - 1].distance;
   }
 
   /** Splits the pool into sets whose outcomes cannot affect one another. Loners are left out. */

@@ -1,4 +1,5 @@
 import {
+  MAX_LOOKS_PER_ITEM,
   SEARCH_REACH,
   SECOND_MS,
   SIMILAR_MAX_DISTANCE,
@@ -34,13 +35,17 @@ const fits = (item, keeper) =>
   !mayBeAnEdit(item, keeper) &&
   isSameKind(item, keeper);
 
+// A photo without camera metadata may have spent the rest of its looks on Re-saved.
+const looksAllowed = (item) =>
+  item.hasCameraMetadata || item.mediaType === 'video' ? MAX_LOOKS_PER_ITEM : 1;
+
 function* search(assets) {
   // Each medium forms its own timeline, so that a burst cannot crowd out the clips around it.
   const timeline = function* (mediaType) {
     return yield* sort(yield* filter(assets, (asset) => asset.mediaType === mediaType), byTime);
   };
   const pool = (yield* timeline('photo')).concat(yield* timeline('video'));
-  const shortlists = createShortlists(pool, { fits, byKeeperRank });
+  const shortlists = createShortlists(pool, { fits, byKeeperRank, looksAllowed });
   const { high, low } = yield* readHashes(pool, 'sceneHash');
 
   yield* each(pool, (asset, index) => {
