@@ -1,6 +1,7 @@
 import { DAY_MS, DEFAULT_SETTINGS } from '../constants.js';
-import { each, filter, map, sort } from '../steps.js';
+import { filter, map, sort } from '../steps.js';
 import { identicalGroups } from './identical.js';
+import { createGroup } from './proposal.js';
 import { resavedGroups } from './resaved.js';
 import { similarGroups } from './similar.js';
 import { blurryGroups, screenshotGroups } from './singles.js';
@@ -29,20 +30,36 @@ export function* groupAssets(assets, { now, verdictOf, settings = DEFAULT_SETTIN
   const oldBefore = now - settings.screenshotAgeDays * DAY_MS;
   const isOld = (asset) => asset.createdAt !== null && asset.createdAt < oldBefore;
 
-  let free = yield* filter(assets, (asset) => !asset.isSkipped);
-  let groups = [];
-  let wanted = [];
-  for (const findGroups of OVERLAP_ORDER) {
-    const found = yield* findGroups(free, { isOld, verdictOf });
-    const proposing = yield* filter(found.groups, (group) => group.proposedIds.length > 0);
-    const unsettled = found.wanted ?? [];
+  const taken = new Set();
+  const take = (asset) => taken.add(asset);
+  const wanted = [];
+  let found;
 
-    const taken = new Set();
-    yield* each(proposing, (group) => group.memberIds.forEach((id) => taken.add(id)));
-    yield* each(unsettled, ({ members }) => members.forEach(({ asset }) => taken.add(asset.id)));
-    free = yield* filter(free, (asset) => !taken.has(asset.id));
-    groups = groups.concat(yield* sort(proposing, bySaving));
-    wanted = wanted.concat(unsettled);
+  // What each category works with.
+  const context = {
+    isOld,
+    verdictOf,
+    freeAssets: (enters) =>
+      filter(assets, (asset) => enters(asset) && !asset.isSkipped && !taken.has(asset)),
+
+    addGroup(details) {
+      const group = createGroup(details);
+      if (group.proposedIds.length === 0) return;
+      found.push(group);
+      details.members.forEach(take);
+    },
+
+    withhold(neighbourhood) {
+      wanted.push(neighbourhood);
+      neighbourhood.members.forEach(({ asset }) => take(asset));
+    },
+  };
+
+  let groups = [];
+  for (const findGroups of OVERLAP_ORDER) {
+    found = [];
+    yield* findGroups(context);
+    groups = groups.concat(yield* sort(found, bySaving));
   }
 
   const large = yield* filter(assets, (asset) => asset.byteSize >= settings.largeThresholdBytes);

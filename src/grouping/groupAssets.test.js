@@ -64,6 +64,11 @@ describe('re-saved copies', () => {
     expect(proposedIn([original('a'), resave('big', { width: 9000 })])).toEqual({});
   });
 
+  test('a copy of another shape is a crop, but one listed sideways is not', () => {
+    const copies = [resave('crop', { height: 500 }), resave('turned', { width: 600, height: 800 })];
+    expect(proposedIn([original('a'), ...copies])).toEqual({ resaved: ['turned'] });
+  });
+
   test('a chat copy that kept its metadata goes', () => {
     const sent = original('a', { sourceHint: 'chat', byteSize: 9e6 });
     expect(proposedIn([sent, original('b')])).toEqual({ resaved: ['a'] });
@@ -221,7 +226,7 @@ describe('the whole library', () => {
     expect(group(assets).groups.map(({ proposedBytes }) => proposedBytes)).toEqual([2, 1]);
   });
 
-  test('a crowd of look-alikes costs at most four looks an item in each category', () => {
+  test('a crowd of look-alikes costs at most four looks an item', () => {
     const pages = Array.from({ length: 600 }, (_, n) =>
       frame(`page${n}`, n, { perceptualHash: hashOf('page'), hasCameraMetadata: false }),
     );
@@ -229,6 +234,6 @@ describe('the whole library', () => {
     const { groups } = group(pages, ({ category }) => ++looks[category] < 0);
     expect(groups).toEqual([]);
     expect(Math.min(looks.resaved, looks.similar)).toBeGreaterThan(0);
-    expect(Math.max(looks.resaved, looks.similar)).toBeLessThanOrEqual(4 * pages.length);
+    expect(looks.resaved + looks.similar).toBeLessThanOrEqual(4 * pages.length);
   });
 });

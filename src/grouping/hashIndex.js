@@ -1,6 +1,6 @@
 import { SEARCH_REACH } from '../constants.js';
 import { each, sort } from '../steps.js';
-import { countBits, readHashes } from './hashes.js';
+import { BITS, countBits, readHashes } from './hashes.js';
 
 const PARTS = 4;
 const PART_BITS = 16;
@@ -58,9 +58,12 @@ export function* createHashIndex(assets, maxDistance, breakTie) {
     const ownLow = low[index];
     for (let place = from; place < to; place++) {
       const other = entries[place];
+      const upper = ownHigh ^ high[other];
+      // Nearly all fail on the first half alone, which saves a call.
+      if (BITS[upper >>> 16] + BITS[upper & 0xffff] > maxDistance) continue;
       if (lastSeenBy[other] === index) continue;
       lastSeenBy[other] = index;
-      const distance = countBits(ownHigh ^ high[other], ownLow ^ low[other]);
+      const distance = countBits(upper, ownLow ^ low[other]);
       if (distance <= maxDistance && other !== index) visit(index, other, distance);
     }
   }

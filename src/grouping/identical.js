@@ -1,5 +1,4 @@
 import { addTo, each, sort } from '../steps.js';
-import { createGroup } from './proposal.js';
 import { isProtected } from './protection.js';
 import { byOldest, isFromChat, losesNothing } from './traits.js';
 
@@ -24,11 +23,11 @@ function reasonFor([keeper, runnerUp]) {
   return keeper.createdAt === runnerUp.createdAt ? 'sameFile' : 'oldest';
 }
 
-export function* identicalGroups(assets, { isOld }) {
+export function* identicalGroups({ freeAssets, addGroup, isOld }) {
   const byHash = new Map();
-  yield* each(assets, (asset) => asset.contentHash && addTo(byHash, asset.contentHash, asset));
+  const hashed = yield* freeAssets((asset) => asset.contentHash);
+  yield* each(hashed, (asset) => addTo(byHash, asset.contentHash, asset));
 
-  const groups = [];
   for (const copies of byHash.values()) {
     yield;
     if (copies.length < 2) continue;
@@ -37,9 +36,6 @@ export function* identicalGroups(assets, { isOld }) {
       (copy) => losesNothing(copy, members[0]) && (!copy.isScreenshot || isOld(copy)),
     );
     const reason = reasonFor(members);
-    groups.push(
-      createGroup({ category: 'identical', members, candidates, hasKeeper: true, reason }),
-    );
+    addGroup({ category: 'identical', members, candidates, hasKeeper: true, reason });
   }
-  return { groups };
 }

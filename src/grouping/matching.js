@@ -1,6 +1,5 @@
-import { addTo, filter, sort } from '../steps.js';
+import { addTo, sort } from '../steps.js';
 import { distanceBetween } from './hashes.js';
-import { createGroup } from './proposal.js';
 
 const mayMatch = (rule, item, keeper) =>
   rule.fits(item, keeper) &&
@@ -29,13 +28,13 @@ export function* looksFor({ rule, members }) {
   return keeperOf;
 }
 
-/** The groups of one neighbourhood, or null while a verdict is missing. */
-function* settle(neighbourhood, verdictOf) {
+/** Makes the groups of one neighbourhood, or withholds it while a verdict is missing. */
+function* settle(neighbourhood, { verdictOf, addGroup, withhold }) {
   const looks = looksFor(neighbourhood);
   let step = looks.next();
   for (let count = 1; !step.done; count++) {
     const verdict = verdictOf(step.value);
-    if (verdict === undefined) return null;
+    if (verdict === undefined) return withhold(neighbourhood);
     if (count % 256 === 0) yield;
     step = looks.next(verdict);
   }
@@ -43,30 +42,19 @@ function* settle(neighbourhood, verdictOf) {
   const byKeeper = new Map();
   step.value.forEach((keeper, item) => addTo(byKeeper, keeper, item));
   const { category, reasonFor } = neighbourhood.rule;
-  const groups = [];
   for (const [keeper, items] of byKeeper) {
     const reason = reasonFor(keeper, items[0]);
-    groups.push(
-      createGroup({ category, members: [keeper].concat(items), hasKeeper: true, reason }),
-    );
+    addGroup({ category, members: [keeper].concat(items), hasKeeper: true, reason });
     yield;
   }
-  return groups;
 }
 
 /** The groups of a category that a hash suggests and the second look confirms. */
-export function* matchedGroups(rule, assets, { verdictOf }) {
-  const shortlists = yield* rule.search(yield* filter(assets, rule.enters));
-
+export function* matchedGroups(rule, context) {
+  const shortlists = yield* rule.search(yield* context.freeAssets(rule.enters));
   const byRank = (a, b) => rule.byKeeperRank(a.asset, b.asset);
-  const groups = [];
-  const wanted = [];
-  for (const unranked of yield* shortlists.neighbourhoods()) {
-    const neighbourhood = { rule, members: yield* sort(unranked, byRank) };
-    const settled = yield* settle(neighbourhood, verdictOf);
-    if (settled) settled.forEach((group) => groups.push(group));
-    else wanted.push(neighbourhood);
+  for (const members of yield* shortlists.neighbourhoods()) {
+    yield* settle({ rule, members: yield* sort(members, byRank) }, context);
     yield;
   }
-  return { groups, wanted };
 }

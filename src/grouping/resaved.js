@@ -59,4 +59,4 @@ const RESAVED = {
   reasonFor,
 };
 
-export const resavedGroups = (assets, context) => matchedGroups(RESAVED, assets, context);
+export const resavedGroups = (context) => matchedGroups(RESAVED, context);

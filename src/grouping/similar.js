@@ -6,7 +6,7 @@ import {
   SIMILAR_MAX_DURATION_GAP_SEC,
   SIMILAR_MAX_GAP_MS,
 } from '../constants.js';
-import { each, filter, sort } from '../steps.js';
+import { each, sort } from '../steps.js';
 import { countBits, readHashes } from './hashes.js';
 import { matchedGroups } from './matching.js';
 import { createShortlists } from './shortlists.js';
@@ -16,6 +16,9 @@ const byKeeperRank = (a, b) =>
   b.sharpness - a.sharpness || pixelsOf(b) - pixelsOf(a) || byOldest(a, b);
 
 const byTime = (a, b) => a.createdAt - b.createdAt || byId(a, b);
+
+// Items from a chat share an arrival time, not a moment.
+const hasMoment = (asset) => asset.createdAt !== null && !isFromChat(asset);
 
 const endOf = (asset) => asset.createdAt + (asset.durationSec ?? 0) * SECOND_MS;
 
@@ -40,19 +43,14 @@ const looksAllowed = (item) =>
   item.hasCameraMetadata || item.mediaType === 'video' ? MAX_LOOKS_PER_ITEM : 1;
 
 function* search(assets) {
-  // Each medium forms its own timeline, so that a burst cannot crowd out the clips around it.
-  const timeline = function* (mediaType) {
-    return yield* sort(yield* filter(assets, (asset) => asset.mediaType === mediaType), byTime);
-  };
-  const pool = (yield* timeline('photo')).concat(yield* timeline('video'));
+  const pool = yield* sort(assets, byTime);
   const shortlists = createShortlists(pool, { fits, byKeeperRank, looksAllowed });
   const { high, low } = yield* readHashes(pool, 'sceneHash');
 
   yield* each(pool, (asset, index) => {
     const latestStart = endOf(asset) + SIMILAR_MAX_GAP_MS;
-    for (let other = index + 1; other <= index + SEARCH_REACH && other < pool.length; other++) {
-      const next = pool[other];
-      if (next.createdAt > latestStart || next.mediaType !== asset.mediaType) break;
+    const last = index + SEARCH_REACH;
+    for (let other = index + 1; other <= last && pool[other]?.createdAt <= latestStart; other++) {
       const distance = countBits(high[index] ^ high[other], low[index] ^ low[other]);
       if (distance > SIMILAR_MAX_DISTANCE) continue;
       shortlists.offer(index, other, distance);
@@ -66,8 +64,6 @@ const SIMILAR = {
   category: 'similar',
   hash: 'sceneHash',
   maxDistance: SIMILAR_MAX_DISTANCE,
-  // Items from a chat share an arrival time, not a moment.
-  enters: (asset) => asset.createdAt !== null && !isFromChat(asset) && isComparable(asset),
   search,
   fits,
   byKeeperRank,
@@ -77,4 +73,11 @@ const SIMILAR = {
   },
 };
 
-export const similarGroups = (assets, context) => matchedGroups(SIMILAR, assets, context);
+export function* similarGroups(context) {
+  // Each medium has its own timeline, so that a burst cannot crowd out the clips around it.
+  for (const mediaType of ['photo', 'video']) {
+    const enters = (asset) =>
+      asset.mediaType === mediaType && hasMoment(asset) && isComparable(asset);
+    yield* matchedGroups({ ...SIMILAR, enters }, context);
+  }
+}

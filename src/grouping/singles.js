@@ -1,12 +1,10 @@
 import { BLURRY_BELOW } from '../constants.js';
-import { filter, map } from '../steps.js';
-import { createGroup } from './proposal.js';
+import { each } from '../steps.js';
 import { isComparable } from './traits.js';
 
-function* singles(category, assets, isFlagged) {
-  const flagged = yield* filter(assets, isFlagged);
-  const toGroup = (asset) => createGroup({ category, members: [asset], reason: category });
-  return { groups: yield* map(flagged, toGroup) };
+function* singles(category, isFlagged, { freeAssets, addGroup }) {
+  const flagged = yield* freeAssets(isFlagged);
+  yield* each(flagged, (asset) => addGroup({ category, members: [asset], reason: category }));
 }
 
 const isBlurry = (asset) =>
@@ -15,7 +13,7 @@ const isBlurry = (asset) =>
   asset.mediaType === 'photo' &&
   isComparable(asset);
 
-export const blurryGroups = (assets) => singles('blurry', assets, isBlurry);
+export const blurryGroups = (context) => singles('blurry', isBlurry, context);
 
-export const screenshotGroups = (assets, { isOld }) =>
-  singles('screenshot', assets, (asset) => asset.isScreenshot && isOld(asset));
+export const screenshotGroups = (context) =>
+  singles('screenshot', (asset) => asset.isScreenshot && context.isOld(asset), context);

@@ -20,7 +20,7 @@ export const asset = (id, fields) => ({
   modifiedAt: 1,
   byteSize: 1000,
   width: 4000,
-  height: 3000,
+  height: 0.75 * (fields?.width ?? 4000),
   durationSec: null,
   isFavorite: false,
   isEdited: false,
