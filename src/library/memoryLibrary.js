@@ -11,6 +11,7 @@ const DEFAULTS = {
   isFavorite: false,
   isEdited: false,
   isScreenshot: false,
+  isScreenshotByFolder: false,
   sourceHint: 'unknown',
   richness: null,
 };

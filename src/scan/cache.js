@@ -6,15 +6,17 @@ const PREFIX = 'cache.';
 const NAME = PREFIX + ANALYSIS_VERSION;
 
 // A row's columns. The system's flags are never among them: they are read afresh at each scan.
+const ID = 0;
 const MODIFIED_AT = 1;
 const BYTE_SIZE = 2;
 const TRAITS = 3;
-const HASHES = 4;
-const SHARPNESS = 5;
-const TOKEN = 6;
-const CONTENT_HASH = 7;
-const VERDICTS = 8;
-const COLUMN_TYPES = 'string,number,number,number,string,number,string,string,string';
+const PERCEPTUAL_HASH = 4;
+const SCENE_HASH = 5;
+const SHARPNESS = 6;
+const TOKEN = 7;
+const CONTENT_HASH = 8;
+const VERDICTS = 9;
+const COLUMN_TYPES = 'string,number,number,number,string,string,number,string,string,string';
 
 const CAMERA_METADATA = 1;
 const EDIT_EVIDENCE = 2;
@@ -23,7 +25,6 @@ const FLAT = 8;
 const LIVE = 16;
 const RAW = 32;
 
-const HASH_LENGTH = 16;
 const TOKEN_LENGTH = 8;
 const VERDICTS_LENGTH = 3 * MAX_LOOKS_PER_ITEM * (1 + TOKEN_LENGTH);
 
@@ -47,18 +48,17 @@ export function entryOf(row, file, look) {
     (file.richness === 'raw' ? RAW : 0) |
     (look?.isSoft ? SOFT : 0) |
     (look?.isFlat ? FLAT : 0);
-  const hashes = look ? look.perceptualHash + look.sceneHash : '';
-  const sharpness = look?.sharpness ?? 0;
-  return [row.id, row.modifiedAt, file.byteSize, traits, hashes, sharpness, newToken(), '', ''];
+  const measures = look ? [look.perceptualHash, look.sceneHash, look.sharpness] : ['', '', 0];
+  return [row.id, row.modifiedAt, file.byteSize, traits, ...measures, newToken(), '', ''];
 }
 
 /** A fresh row and what is known of its file, as one asset. */
 export function assetOf(row, entry, { wasSeenEdited, isSkipped }) {
   const traits = entry[TRAITS];
-  const hashes = entry[HASHES];
   const hasCameraMetadata = (traits & CAMERA_METADATA) !== 0;
   return {
-    id: row.id,
+    // The cache's copy of the text, so that each listing's own can be freed.
+    id: entry[ID],
     mediaType: row.mediaType,
     createdAt: row.createdAt,
     modifiedAt: row.modifiedAt,
@@ -68,14 +68,15 @@ export function assetOf(row, entry, { wasSeenEdited, isSkipped }) {
     durationSec: row.durationSec,
     isFavorite: row.isFavorite,
     isEdited: wasSeenEdited || (traits & EDIT_EVIDENCE) !== 0 || row.isEdited,
-    isScreenshot: row.isScreenshot,
+    // A camera's photo can be moved into the folder of screenshots.
+    isScreenshot: row.isScreenshot && !(row.isScreenshotByFolder && hasCameraMetadata),
     sourceHint: row.sourceHint !== 'chat' && hasCameraMetadata ? 'camera' : row.sourceHint,
     richness: row.richness ?? (traits & RAW ? 'raw' : traits & LIVE ? 'live' : null),
     hasCameraMetadata,
     contentHash: entry[CONTENT_HASH] || null,
-    perceptualHash: hashes ? hashes.slice(0, HASH_LENGTH) : null,
-    sceneHash: hashes ? hashes.slice(HASH_LENGTH) : null,
-    sharpness: hashes ? entry[SHARPNESS] : null,
+    perceptualHash: entry[PERCEPTUAL_HASH] || null,
+    sceneHash: entry[SCENE_HASH] || null,
+    sharpness: entry[PERCEPTUAL_HASH] ? entry[SHARPNESS] : null,
     isSoft: (traits & SOFT) !== 0,
     isFlat: (traits & FLAT) !== 0,
     isSkipped,
@@ -108,16 +109,16 @@ export function createCache(saved) {
     },
 
     put(entry) {
-      const [id] = entry;
+      const id = entry[ID];
       const before = entries.get(id);
       const differs = (column) => before[column] !== entry[column];
-      if (before && (differs(BYTE_SIZE) || differs(HASHES))) edits.put([id]);
+      if (before && (differs(BYTE_SIZE) || differs(PERCEPTUAL_HASH))) edits.put([id]);
       entries.put(entry);
     },
 
     wasSeenEdited: (id) => edits.get(id) !== undefined,
 
-    prune: (isListed) => entries.each(([id]) => isListed(id) || entries.delete(id)),
+    prune: (isListed) => entries.each((entry) => isListed(entry[ID]) || entries.delete(entry[ID])),
 
     putContentHash: (id, hash) => update(id, CONTENT_HASH, hash),
 

@@ -35,6 +35,12 @@ test('only files of equal size are hashed, and equal size alone is no match', as
   expect(device.idsRead('hash').sort()).toEqual(['x', 'y']);
 });
 
+test("a camera's photo in the folder of screenshots is no screenshot", async () => {
+  const filed = { isScreenshot: true, isScreenshotByFolder: true };
+  const items = [roll.item('photo', 'lake', 0, filed), roll.item('shot', 'screenshot', 0, filed)];
+  expect(await proposed(deviceWith(items))).toEqual({ screenshot: ['shot'] });
+});
+
 test('an id listed twice is one asset', async () => {
   const device = deviceWith([roll.item('a', 'lake')]);
   const rows = await device.library.list();

@@ -11,15 +11,15 @@ function* findUnhashed(assets) {
 
 /** Holds a fresh listing against the cache: what is known, what is left to do, and what has gone. */
 export function* survey(rows, { cache, skips }) {
-  const listed = new Set();
   const assets = new Map();
+  const unknown = new Set();
+  const isListed = (id) => assets.has(id) || unknown.has(id);
   const known = [];
   const unread = [];
   const skipped = [];
 
   yield* each(rows, (row) => {
-    if (listed.has(row.id)) return;
-    listed.add(row.id);
+    if (isListed(row.id)) return;
     const skip = skips.get(row.id);
     const isSkipped = skip !== undefined && skip.modifiedAt === row.modifiedAt;
     if (isSkipped) skipped.push({ id: row.id, cause: skip.cause });
@@ -28,14 +28,15 @@ export function* survey(rows, { cache, skips }) {
     const entry = cache.currentEntry(row) ?? (isSkipped ? skip.entry : undefined);
     if (entry) {
       const asset = assetOf(row, entry, { wasSeenEdited: cache.wasSeenEdited(row.id), isSkipped });
-      assets.set(row.id, asset);
+      assets.set(asset.id, asset);
       known.push(asset);
-    } else if (!isSkipped) {
-      unread.push(row);
+    } else {
+      unknown.add(row.id);
+      if (!isSkipped) unread.push(row);
     }
   });
-  yield* cache.prune((id) => listed.has(id));
+  yield* cache.prune(isListed);
 
   const unhashed = yield* findUnhashed(known);
-  return { total: listed.size, assets, known, unread, unhashed, skipped };
+  return { total: assets.size + unknown.size, assets, known, unread, unhashed, skipped };
 }

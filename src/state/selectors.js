@@ -1,10 +1,6 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { PAID_CATEGORIES } from '../constants.js';
 import { CATEGORIES, isPendingMark, isProtected, totalsOf } from '../grouping/groupingApi.js';
-
-// Only the latest value is worth holding: each can be as large as the library.
-const derive = (inputs, compute) =>
-  createSelector(inputs, compute, { memoize: lruMemoize, argsMemoize: lruMemoize });
 
 const sizeOf = (assets) => ({
   count: assets.length,
@@ -52,7 +48,7 @@ export function protectionOf(asset) {
 const groupsByCategory = Object.fromEntries(
   CATEGORIES.map((category) => [
     category,
-    derive([selectAllGroups, selectIsPro], (groups, isPro) =>
+    createSelector([selectAllGroups, selectIsPro], (groups, isPro) =>
       isLocked(category, isPro) ? [] : groups.filter((group) => group.category === category),
     ),
   ]),
@@ -69,18 +65,20 @@ export function selectGroup(state, groupId) {
 }
 
 /** Where the review of a category stands: the next undecided group, its position, and how many are left. */
-export const selectReview = derive([selectGroups], (groups) => {
+export const selectReview = createSelector([selectGroups], (groups) => {
   const open = groups.filter((group) => group.status === 'pending');
   const position = groups.length - open.length + 1;
   return { group: open[0] ?? null, position, total: groups.length, remaining: open.length };
 });
 
-export const selectLarge = derive([selectResults, selectDeletedIds], (results, deletedIds) =>
-  (results?.large ?? []).filter((id) => !deletedIds.has(id)).map((id) => results.assets.get(id)),
+export const selectLarge = createSelector(
+  [selectResults, selectDeletedIds],
+  (results, deletedIds) =>
+    (results?.large ?? []).filter((id) => !deletedIds.has(id)).map((id) => results.assets.get(id)),
 );
 
 /** What Confirm shows and would delete: `{ assets, count, bytes }`. */
-export const selectPending = derive(
+export const selectPending = createSelector(
   [selectResults, selectMarks, selectIsPro],
   (results, marks, isPro) => {
     const assets = [];
@@ -93,15 +91,15 @@ export const selectPending = derive(
   },
 );
 
-const selectLargeSize = derive([selectLarge], sizeOf);
+const selectLargeSize = createSelector([selectLarge], sizeOf);
 
-const selectSkipped = derive([selectResults], (results) => {
+const selectSkipped = createSelector([selectResults], (results) => {
   const causes = {};
   results?.skipped.forEach(({ cause }) => (causes[cause] = (causes[cause] ?? 0) + 1));
   return { count: results?.skipped.length ?? 0, causes };
 });
 
-const selectFreshSummary = derive(
+const selectFreshSummary = createSelector(
   [selectAllGroups, selectLargeSize, selectSkipped],
   (groups, large, skipped) => ({ ...totalsOf(groups), large, skipped }),
 );
