@@ -1,0 +1,86 @@
+// The grouping rules once more, from real pictures through the whole scan.
+import { DAY_MS } from '../src/constants.js';
+import { NOW, proposalsOf } from './support/assets.js';
+import { createDevice } from './support/device.js';
+import { drawPictures } from './support/roll.js';
+
+let item;
+let roll;
+beforeAll(async () => ({ item } = roll = await drawPictures()));
+
+const scan = (items) => createDevice({ items, pixels: roll.pixels }).createScanner().scan();
+const proposed = async (...items) => proposalsOf((await scan(items)).groups);
+
+test.each([
+  ['favourites', { isFavorite: true }],
+  ['edited items', { isEdited: true }],
+  ['items whose file shows an edit', { hasEditEvidence: true }],
+  ['items whose flag could not be read', { isFavorite: undefined }],
+])('%s make no group in any category', async (_, flag) => {
+  const items = roll.everyCategory();
+  expect((await scan(items)).groups).toHaveLength(5);
+  expect((await scan(items.map((each) => ({ ...each, ...flag })))).groups).toEqual([]);
+});
+
+test('the listing order changes no group, id or keeper', async () => {
+  const items = roll.everyCategory();
+  expect((await scan([...items].reverse())).groups).toEqual((await scan(items)).groups);
+});
+
+test('an original is in one group only, and keeps its chat copy once its twin has gone', async () => {
+  const [original, twin, sent] = [
+    item('a', 'lake'),
+    item('b', 'lake', 1),
+    item('c', 'lakeFromChat'),
+  ];
+  expect(await proposed(original, twin, sent)).toEqual({ identical: ['b'] });
+  expect(await proposed(original, sent)).toEqual({ resaved: ['c'] });
+});
+
+test('of three frames 50 s apart, the first and the last never stand for each other', async () => {
+  const names = ['hill1', 'hill2', 'hill3'];
+  const [{ memberIds: bySharpness }] = (await scan(names.map((name, n) => item(name, name, n))))
+    .groups;
+  const spread = bySharpness.map((name, n) => item(name, name, 50 * n));
+  expect(await proposed(...spread)).toEqual({ similar: [bySharpness[1]] });
+});
+
+test('a favourite is the keeper of its identical copies, however new', async () => {
+  const { groups } = await scan([
+    item('old', 'lake'),
+    item('fav', 'lake', 900, { isFavorite: true }),
+  ]);
+  expect(groups).toMatchObject([{ keeperId: 'fav', proposedIds: ['old'], reason: 'protected' }]);
+});
+
+test('a smaller copy that still has camera metadata is an original, and stays', async () => {
+  const small = item('b', 'lakeFromChat', 900, { hasCameraMetadata: true, sourceHint: 'unknown' });
+  expect(await proposed(item('a', 'lake'), small)).toEqual({});
+});
+
+test('a Live Photo is kept over its plain twin, and a RAW beside its JPEG', async () => {
+  const live = item('live', 'lake', 9, { richness: 'live' });
+  expect(await proposed(item('plain', 'lake'), live)).toEqual({ identical: ['plain'] });
+  expect(
+    await proposed(item('raw', 'lake', 0, { richness: 'raw' }), item('jpeg', 'lakeFromChat')),
+  ).toEqual({});
+});
+
+test('new screenshots stay, even identical or blurred ones', async () => {
+  const recent = { isScreenshot: true, createdAt: NOW - 10 * DAY_MS };
+  const shots = ['screenshot', 'screenshot', 'blurred'].map((name, n) =>
+    item(`shot${n}`, name, 0, recent),
+  );
+  expect(await proposed(...shots)).toEqual({});
+});
+
+test.each([
+  ['undated', { createdAt: null }],
+  ['from a chat', { sourceHint: 'chat' }],
+])('re-takes that are %s are not similar', async (_, fields) => {
+  expect(await proposed(item('a', 'hill1', 0, fields), item('b', 'hill2', 2, fields))).toEqual({});
+});
+
+test('an undated screenshot is not old', async () => {
+  expect(await proposed(item('a', 'screenshot', 0, { createdAt: null }))).toEqual({});
+});
