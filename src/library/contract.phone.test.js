@@ -104,6 +104,7 @@ describe.each([
       isFavorite: false,
       isEdited: false,
       isScreenshot: false,
+      isScreenshotByFolder: false,
       sourceHint: 'unknown',
       richness: null,
     };

@@ -139,11 +139,13 @@ export function pathEvidence(path, mediaType = 'photo') {
     .toLowerCase()
     .normalize();
   const isPhoto = mediaType === 'photo';
+  const isNamed = isPhoto && SCREENSHOT_NAME.test(name);
+  const isFiled = isPhoto && !isNamed && folder.holdsScreenshots && !CAMERA_NAME.test(name);
   const isChat = folder.isChat || CHAT_NAME.test(name);
   return {
-    isScreenshot:
-      isPhoto &&
-      (SCREENSHOT_NAME.test(name) || (folder.holdsScreenshots && !CAMERA_NAME.test(name))),
+    isScreenshot: isNamed || isFiled,
+    // Weaker than a name, since any photo can be moved there. Camera metadata overrules it.
+    isScreenshotByFolder: isFiled,
     sourceHint: isChat ? 'chat' : 'unknown',
     isEdited: folder.isEditor || EDIT_NAME.test(name),
     richness: isPhoto ? richnessOf(name) : null,

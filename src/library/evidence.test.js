@@ -1,6 +1,12 @@
 import { exifEvidence, isMotionPhoto, pathEvidence } from './evidence.js';
 
-const PLAIN = { isScreenshot: false, sourceHint: 'unknown', isEdited: false, richness: null };
+const PLAIN = {
+  isScreenshot: false,
+  isScreenshotByFolder: false,
+  sourceHint: 'unknown',
+  isEdited: false,
+  richness: null,
+};
 
 function expectInAnyCase(path, evidence) {
   for (const spelling of [path, path.toUpperCase(), path.toLowerCase(), path.normalize('NFD')]) {
@@ -35,9 +41,12 @@ describe('a path', () => {
     'Screenshot (12).png',
     'Screenshot.png',
     'Capture d’écran 2026-03-01.png',
-    'Pictures/Screenshots/S60301-101500.jpg',
-    'Screenshots/IMG_0001.PNG',
   ])('%s is a screenshot', (path) => expectInAnyCase(path, { isScreenshot: true }));
+
+  test.each(['Pictures/Screenshots/S60301-101500.jpg', 'Screenshots/IMG_0001.PNG'])(
+    '%s is a screenshot by its folder alone',
+    (path) => expectInAnyCase(path, { isScreenshot: true, isScreenshotByFolder: true }),
+  );
 
   test('a screen recording is not a screenshot', () => {
     expect(pathEvidence('Screenshots/Screenshot_20260301.mp4', 'video')).toEqual(PLAIN);

@@ -6,7 +6,8 @@ import { system } from './system';
 const MAX_PASSES = 3;
 
 export function rowOf(asset) {
-  const { isEdited, isScreenshot, sourceHint, richness } = system.evidenceOf(asset);
+  const { isEdited, isScreenshot, isScreenshotByFolder, sourceHint, richness } =
+    system.evidenceOf(asset);
   return {
     id: system.idOf(asset),
     mediaType: asset.mediaType,
@@ -20,6 +21,7 @@ export function rowOf(asset) {
     isFavorite: asset.isFavorite !== false,
     isEdited,
     isScreenshot,
+    isScreenshotByFolder,
     sourceHint,
     richness,
   };

@@ -21,6 +21,7 @@ export const system = {
     return {
       sourceHint,
       isScreenshot: mediaSubtypes.includes('screenshot'),
+      isScreenshotByFolder: false,
       isEdited: isEdited || hasAdjustments !== false,
       richness: hasAlternatePhoto ? 'raw' : (richness ?? (isLive ? 'live' : null)),
     };

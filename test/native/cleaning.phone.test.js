@@ -90,6 +90,7 @@ describe('a scan', () => {
     const old = await addScreenshot(1, daysAgo(100));
     await addScreenshot(2, daysAgo(10));
     await addScreenshot(3, null);
+    addShot(await scene(9), 160, { folder: 'Pictures/Screenshots', name: 'wedding.jpg' });
 
     const video = { mediaType: 'video', durationSec: 30, frames: [await scene(8)], ...SIZE };
     const large = phone.add({ ...video, byteSize: 200e6 });
