@@ -82,8 +82,8 @@ describe('a scan', () => {
       addShot(await pictures.retake(moment, 1), 190),
       addShot(await pictures.retake(moment, 2), 190, { createdAt: daysAgo(190) + 3000 }),
     ];
-    const blurry = addShot(await pictures.blurred(soft), 180);
-    addShot(await pictures.blurred(twin), 170, { isFavorite: true });
+    const blurry = addShot(await pictures.blurred(soft, 4), 180);
+    addShot(await pictures.blurred(twin, 4), 170, { isFavorite: true });
 
     const addScreenshot = async (seed, createdAt) =>
       phone.add({ bytes: await pictures.screenshot(seed), isScreenshot: true, createdAt });
