@@ -82,3 +82,96 @@ export const PICTURE_SIDE = 512;
 
 // The downscale crosses from native code as a JPEG. Lower qualities add edges of their own.
 export const PICTURE_JPEG_QUALITY = 0.95;
+
+// The most by which a re-saved copy differs from its original. Levels run from 0 to 255.
+export const SAME_PICTURE = {
+  // In pixels. A smaller picture shows too little to tell two things apart.
+  shortestSide: 48,
+  // Colour, over all cells and in the worst. Compression stays under these; a tint or a sticker does not.
+  colour: 2.7,
+  worstColour: 16,
+  // A share of the colours' strength. A 20% boost comes to about twice this.
+  saturation: 0.05,
+  // Brightness by blocks. An 8% change of contrast exceeds it.
+  tone: 1.7,
+  // In pixels. Rounding in a resize moves a picture by up to 0.6, and a 1% crop by twice that.
+  shift: 0.8,
+  // Resamplers differ by up to 0.2. A visible blur starts at 0.3.
+  softening: 0.25,
+  // At edges. Heavy compression reaches 7, and another receipt from the same shop starts above 20.
+  noise: 7,
+};
+
+// A cell that changes by more than this holds a mark: a floor in levels, more in a noisy pair, and
+// more beside a strong edge. One digit of a receipt comes to about three times the sum.
+export const MARK = { floor: 7, perNoise: 3.4, perContrast: 0.17 };
+
+// The most by which two shots of one moment differ, once the camera's movement is taken out.
+export const SAME_SCENE = {
+  // The frames' proportions, as a share. Another format is another composition.
+  shape: 0.05,
+  // What automatic exposure and white balance do: a ratio, levels, and a share of the colours' strength.
+  exposure: 1.6,
+  tint: 25,
+  saturation: 0.45,
+  // The share of the middle that shows something else. A passing car is under this, a new subject over.
+  changed: 0.1,
+  // The share of textured blocks that must match. The more of the middle changed, the more are needed.
+  leastDetail: 0.22,
+  detailPerChange: 4,
+  ampleDetail: 0.42,
+  // With this share matched, nothing in the scene moved much, so a patch that differs was swapped.
+  rigidDetail: 0.8,
+};
+
+// Two pictures that lie exactly over each other, and the most by which they differ if unedited.
+export const SAME_FRAME = {
+  // The correlation of their detail in place. Hand-held shots seldom reach 0.8.
+  likeness: 0.92,
+  // A warm or vivid filter exceeds one of these, and a vignette or a caption's band the last.
+  tint: 2.5,
+  saturation: 0.09,
+  tone: 3,
+};
+
+// Writing is found in spots of 8 px and judged in patches of 16 spots.
+export const WRITING = {
+  // The share of a picture's contrast that is ink. Scanned receipts lie above it, and scenery below.
+  documentShare: 0.45,
+  // A patch with this much ink is examined, and this many of them make a document.
+  denseInk: 9,
+  documentPatches: 30,
+  // Paper is light and even across a patch, in levels.
+  paperLevel: 140,
+  paperUnevenness: 20,
+  // Print is ink on very even paper. Fewer such patches make a document: a receipt on a table.
+  printInk: 8,
+  printUnevenness: 12,
+  burntOutLevel: 245,
+  documentPrintPatches: 16,
+  // With this many, the paper must match more closely, since one line may be all that differs.
+  printPatches: 5,
+  printLikeness: 0.7,
+  // A correlation. Other words on the same lines come to about 0.1, and the same words to 0.8.
+  likeness: 0.52,
+  mayDiffer: 2,
+};
+
+// A picture whose cells span fewer grey levels than this is one flat tone, such as a black frame.
+export const FLAT_BELOW = 8;
+
+// What makes a picture under BLURRY_BELOW soft, rather than empty, dark or foggy.
+export const SOFTNESS = {
+  // In pixels. An edge in focus measures 2 to 3.
+  edgeWidth: 3.5,
+  // Soft edges count only if strong, in levels and as a share of the picture's strongest.
+  leastContrast: 50,
+  leastContrastShare: 0.4,
+  // A speck this deep, in levels or as a share of the strongest edges, shows a subject in focus.
+  speck: 42,
+  speckShare: 0.22,
+  // Edges both milder and less straight than this may be cloud. Then a fainter speck is enough.
+  cloudContrast: 115,
+  cloudStraightness: 0.85,
+  cloudSpeckShare: 0.09,
+};

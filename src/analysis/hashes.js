@@ -1,4 +1,4 @@
-export const THUMBNAIL_CELLS = 32;
+import { THUMBNAIL_CELLS } from './thumbnail.js';
 
 const TERMS = 8;
 const SCENE_TERMS = 21;
@@ -13,7 +13,7 @@ const COSINES = Float64Array.from({ length: TERMS * THUMBNAIL_CELLS }, (_, i) =>
 
 const ALL_TERMS = Array.from({ length: TERMS * TERMS }, (_, term) => term);
 const orderOf = (term) => (term >> 3) + (term & 7);
-const radiusOf = (term) => (term >> 3) ** 2 + (term & 7) ** 2;
+const radiusOf = (term) => Math.hypot(term >> 3, term & 7);
 const LOWEST_TERMS = ALL_TERMS.slice(1)
   .sort((a, b) => radiusOf(a) - radiusOf(b) || a - b)
   .slice(0, SCENE_TERMS);
@@ -54,7 +54,8 @@ function perceptualBits(terms) {
 }
 
 function sceneBits(terms) {
-  const lowest = LOWEST_TERMS.map((term) => terms[term]);
+  // Unweighted, one term (bright above, dark below) would be most of every landscape's hash.
+  const lowest = LOWEST_TERMS.map((term) => terms[term] * radiusOf(term));
   const energy = Math.hypot(...lowest);
   return lowest.flatMap((value) => SCENE_STEPS.map((step) => value > step * energy));
 }

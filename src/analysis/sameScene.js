@@ -1,0 +1,75 @@
+import { SAME_FRAME, SAME_PICTURE, SAME_SCENE } from '../constants.js';
+import { motionBetween, STILL_CAMERA } from './alignment.js';
+import { colourChange } from './colour.js';
+import { exposedAlike, fitResizing, hasMark, haveSameShape, overlay, toneGap } from './overlay.js';
+import { patchesOf } from './patches.js';
+import { pyramidOf } from './pyramid.js';
+import { likenessInPlace, sharedDetail } from './sharedDetail.js';
+import { hasSameWriting, isDocument } from './writing.js';
+
+function areComparable(a, b) {
+  if (Math.min(a.width, a.height, b.width, b.height) < SAME_PICTURE.shortestSide) return false;
+  return Math.abs(Math.log((a.width * b.height) / (a.height * b.width))) <= SAME_SCENE.shape;
+}
+
+/** The one with more writing first. The order depends on content alone, so the verdict is symmetric. */
+function inOrder(a, b) {
+  const [first, second] = [pyramidOf(a), pyramidOf(b)];
+  const inkIn = ({ large }) => patchesOf(large).reduce((sum, { ink }) => sum + ink, 0);
+  const differsAt = () =>
+    first.medium.values.findIndex((value, i) => value !== second.medium.values[i]);
+  const byLevel = (cell) => first.medium.values[cell] - second.medium.values[cell];
+  const order =
+    inkIn(first) - inkIn(second) ||
+    a.width - b.width ||
+    a.height - b.height ||
+    byLevel(differsAt());
+  return order < 0 ? [b, a] : [a, b];
+}
+
+/** No hand holds a camera this still: one picture was made from the other, or on a tripod. */
+const isSameFrame = (a, b) =>
+  haveSameShape(a, b) &&
+  likenessInPlace(pyramidOf(a).medium, pyramidOf(b).medium) >= SAME_FRAME.likeness;
+
+/** Within one frame only exposure and focus may differ. Anything else could be someone's edit. */
+function isUnedited(a, b) {
+  const { tint, saturation } = colourChange(a, b, STILL_CAMERA);
+  if (tint > SAME_FRAME.tint || saturation > SAME_FRAME.saturation) return false;
+  const pair = exposedAlike(overlay(a, b));
+  if (toneGap(pair) > SAME_FRAME.tone) return false;
+  const fit = fitResizing(pair);
+  return fit.softening > SAME_PICTURE.softening || !hasMark(pair, fit);
+}
+
+function isRetake(a, b) {
+  const [first, second] = [pyramidOf(a), pyramidOf(b)];
+  const motion = motionBetween(first, second);
+  if (!motion) return false;
+
+  const { exposure, tint, saturation, changed } = colourChange(a, b, motion);
+  const hasSameColours =
+    exposure <= SAME_SCENE.exposure &&
+    tint <= SAME_SCENE.tint &&
+    saturation <= SAME_SCENE.saturation &&
+    changed <= SAME_SCENE.changed;
+  if (!hasSameColours) return false;
+
+  const share = sharedDetail(first.medium, second.medium, motion);
+  const needed = Math.min(
+    SAME_SCENE.ampleDetail,
+    SAME_SCENE.leastDetail + SAME_SCENE.detailPerChange * changed,
+  );
+  return (
+    share >= needed &&
+    hasSameWriting(first.large, second.large, motion, share >= SAME_SCENE.rigidDetail)
+  );
+}
+
+/** Whether two pictures show one moment, allowing for a hand-held shift, exposure, a blink or focus. */
+export function isSameScene(one, other) {
+  if (!areComparable(one, other)) return false;
+  if ([one, other].some((picture) => isDocument(pyramidOf(picture).large))) return false;
+  const [a, b] = inOrder(one, other);
+  return isSameFrame(a, b) ? isUnedited(a, b) : isRetake(a, b);
+}
