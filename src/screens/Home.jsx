@@ -1,0 +1,141 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { ScrollView, Text, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  CATEGORIES,
+  selectFreeBytes,
+  selectIsLocked,
+  selectPending,
+  selectScanStatus,
+  selectSummary,
+  startScan,
+} from '../state/stateApi.js';
+import { countOf, formatFreeSpace, formatNumber, formatTotal } from './format.js';
+import { Button } from './parts/Button.jsx';
+import { CategoryLine } from './parts/CategoryLine.jsx';
+import { Icon } from './parts/Icon.jsx';
+import { Message } from './parts/Message.jsx';
+import { ScanStatus } from './parts/ScanStatus.jsx';
+import { Screen } from './parts/Screen.jsx';
+import { Touchable } from './parts/Touchable.jsx';
+import { styles } from './styles.js';
+import { CATEGORY_MEANINGS, CATEGORY_NAMES, SKIP_CAUSES, tally } from './wording.js';
+
+function Card({ name, meaning, total, isLocked, onPress }) {
+  const label = `${name}, ${formatTotal(total)}${isLocked ? ', locked' : ''}`;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+      <CategoryLine name={name} meaning={meaning} total={total} />
+      <Icon icon={isLocked ? faLock : faChevronRight} />
+    </Touchable>
+  );
+}
+
+function CategoryCard({ category, total, navigation }) {
+  const isLocked = useSelector((state) => selectIsLocked(state, category));
+  return (
+    <Card
+      name={CATEGORY_NAMES[category]}
+      meaning={CATEGORY_MEANINGS[category]}
+      total={total}
+      isLocked={isLocked}
+      onPress={() =>
+        isLocked ? navigation.navigate('Unlock') : navigation.navigate('GroupReview', { category })
+      }
+    />
+  );
+}
+
+function FreeSpace({ style }) {
+  const freeBytes = useSelector(selectFreeBytes);
+  return (
+    <Text style={[styles.explanation, style]}>
+      Free space on this phone: {formatFreeSpace(freeBytes)}
+    </Text>
+  );
+}
+
+const Results = ({ summary: { headline, categories, large, skipped }, navigation }) => (
+  <ScrollView>
+    <View style={[styles.section, styles.highlighted]}>
+      <View accessible>
+        <Text style={styles.body}>
+          {headline.count > 0 ? 'Proposed for deletion' : 'Nothing to clean up'}
+        </Text>
+        <Text testID="headline" style={styles.headline}>
+          {formatTotal(headline)}
+        </Text>
+      </View>
+      <FreeSpace />
+    </View>
+    {CATEGORIES.map((category) => (
+      <CategoryCard
+        key={category}
+        category={category}
+        total={categories[category]}
+        navigation={navigation}
+      />
+    ))}
+    <Card
+      name="Large files"
+      meaning="To browse, not counted above"
+      total={large}
+      onPress={() => navigation.navigate('LargeList')}
+    />
+    <View style={styles.section}>
+      {skipped.count > 0 && (
+        <Text style={styles.explanation}>
+          {countOf(skipped.count, 'item')} skipped: {tally(skipped.causes, SKIP_CAUSES).join('; ')}.
+        </Text>
+      )}
+      <Text style={styles.explanation}>Favourites and edited photos are never proposed.</Text>
+    </View>
+  </ScrollView>
+);
+
+function FirstScan({ status }) {
+  const dispatch = useDispatch();
+  return (
+    <Message
+      title={status === 'running' ? 'Looking through your library' : 'See what you can clean up'}
+      text="The scan finds copies, similar shots, blurry shots and old screenshots. It deletes nothing."
+    >
+      {status === 'running' || status === 'failed' ? (
+        <ScanStatus />
+      ) : (
+        <Button title="Scan library" onPress={() => dispatch(startScan())} />
+      )}
+      <FreeSpace style={styles.centredText} />
+    </Message>
+  );
+}
+
+export function Home({ navigation }) {
+  const summary = useSelector(selectSummary);
+  const status = useSelector(selectScanStatus);
+  const pending = useSelector(selectPending);
+
+  // Progress sits at the foot, so that no card moves under a finger when a scan starts or ends.
+  const footer = summary && (status !== 'done' || pending.count > 0) && (
+    <>
+      <ScanStatus />
+      {pending.count > 0 && (
+        <Button
+          title={`Review deletions (${formatNumber(pending.count)})`}
+          onPress={() => navigation.navigate('Confirm')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Photo Cleaner" footer={footer} hasTabs>
+      {summary ? (
+        <Results summary={summary} navigation={navigation} />
+      ) : (
+        <FirstScan status={status} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { formatBytes, formatDate, formatDuration } from './format.js';
+
+test.each([
+  [0, '0 B'],
+  [999, '999 B'],
+  [20_000, '20 kB'],
+  [999_600, '1 MB'],
+  [200_000_000, '200 MB'],
+  [3_000_400_000_000, '3 TB'],
+])('%d bytes read as %s', (bytes, text) => {
+  expect(formatBytes(bytes)).toBe(text);
+});
+
+test('a duration that rounds up carries into the minutes', () => {
+  expect(formatDuration(119.7)).toBe('2:00');
+});
+
+test('an unknown date is not shown as 1970', () => {
+  expect(formatDate(null)).toBe('Date unknown');
+});

@@ -1,0 +1,30 @@
+import { Text } from 'react-native';
+import { colors, styles } from '../styles.js';
+import { Touchable } from './Touchable.jsx';
+
+const CLEAR = 'transparent';
+const LOOKS = {
+  primary: { color: colors.onFill, backgroundColor: colors.action, borderColor: colors.action },
+  danger: { color: colors.onFill, backgroundColor: colors.danger, borderColor: colors.danger },
+  outline: { color: colors.action, backgroundColor: CLEAR, borderColor: colors.action },
+  link: { color: colors.action, backgroundColor: CLEAR, borderColor: CLEAR },
+  toast: { color: colors.toastAction, backgroundColor: CLEAR, borderColor: CLEAR },
+};
+
+/**
+ * React Native's own Button is under 44 points high and cannot wrap large text.
+ * `isWaiting` ignores taps without dimming, for a pause too short to be worth a flicker.
+ */
+export function Button({ title, onPress, look = 'primary', disabled, isWaiting, style, ...props }) {
+  const { color, ...box } = LOOKS[look];
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={Boolean(disabled || isWaiting)}
+      style={[styles.button, box, disabled && styles.disabled, style]}
+      {...props}
+    >
+      <Text style={[styles.buttonLabel, { color }]}>{title}</Text>
+    </Touchable>
+  );
+}

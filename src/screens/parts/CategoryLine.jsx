@@ -1,0 +1,17 @@
+import { Text, View } from 'react-native';
+import { countOf, formatBytes } from '../format.js';
+import { styles } from '../styles.js';
+
+/** The inside of a row on Home or Unlock. */
+export const CategoryLine = ({ name, meaning, total }) => (
+  <>
+    <View style={styles.fill}>
+      <Text style={styles.strong}>{name}</Text>
+      <Text style={styles.explanation}>{meaning}</Text>
+    </View>
+    <View>
+      <Text style={[styles.body, styles.rightText]}>{countOf(total.count, 'item')}</Text>
+      <Text style={[styles.explanation, styles.rightText]}>{formatBytes(total.bytes)}</Text>
+    </View>
+  </>
+);

@@ -1,0 +1,54 @@
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { useIsFocused } from '@react-navigation/native';
+import { Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { selectTrouble } from '../../state/stateApi.js';
+import { colors, styles } from '../styles.js';
+import { TROUBLES } from '../wording.js';
+import { Icon } from './Icon.jsx';
+import { Tabs } from './Tabs.jsx';
+import { Toasts } from './Toasts.jsx';
+import { Touchable } from './Touchable.jsx';
+import { Warning } from './Warning.jsx';
+
+function Trouble() {
+  const trouble = useSelector(selectTrouble);
+  if (!trouble) return null;
+  return (
+    <View style={styles.row}>
+      <Warning>{TROUBLES[trouble]}</Warning>
+    </View>
+  );
+}
+
+/** The frame of every screen. The toast sits above the footer, so it never covers a main button. */
+export function Screen({ title, onBack, action, footer, toast, hasTabs, children }) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={[styles.band, { paddingTop: insets.top }]}>
+        <View style={styles.bandSide}>
+          {onBack && (
+            <Touchable aria-label="Back" onPress={() => onBack()} style={styles.target}>
+              <Icon icon={faChevronLeft} size={18} color={colors.action} />
+            </Touchable>
+          )}
+        </View>
+        <Text role="heading" style={[styles.heading, styles.bandTitle]}>
+          {title}
+        </Text>
+        <View style={styles.bandSide}>{action}</View>
+      </View>
+      <Trouble />
+      <View style={styles.fill}>
+        {children}
+        {isFocused && <Toasts own={toast} />}
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {hasTabs && <Tabs />}
+      <View style={[hasTabs && styles.tabs, { height: insets.bottom }]} />
+    </View>
+  );
+}

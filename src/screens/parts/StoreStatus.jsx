@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { styles } from '../styles.js';
+import { STORE_OUTCOMES } from '../wording.js';
+import { useIsTestStore } from './services.js';
+import { Warning } from './Warning.jsx';
+
+/** Runs `buy` or `restore`, and remembers how it ended. */
+export function useStoreCall() {
+  const dispatch = useDispatch();
+  const [state, setState] = useState({ isBusy: false });
+  async function call(thunk) {
+    setState({ isBusy: true });
+    setState({ isBusy: false, outcome: await dispatch(thunk()) });
+  }
+  return { ...state, call };
+}
+
+function Outcome({ outcome, isBusy }) {
+  if (isBusy) return <Text style={styles.explanation}>Asking the store…</Text>;
+  if (!outcome) return null;
+  return <Warning isGoodNews={outcome === 'unlocked'}>{STORE_OUTCOMES[outcome]}</Warning>;
+}
+
+export const StoreStatus = (props) => (
+  <>
+    <Outcome {...props} />
+    {useIsTestStore() && <Text style={styles.explanation}>Test store: no money is taken.</Text>}
+  </>
+);

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectAsset } from '../../state/stateApi.js';
+
+export const useAsset = (id) => useSelector((state) => selectAsset(state, id));

@@ -1,0 +1,1 @@
+export const faceOf = (group) => JSON.stringify([group.memberIds, group.proposedIds, group.status]);

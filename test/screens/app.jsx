@@ -1,0 +1,136 @@
+// Drives the whole app as its owner would: real screens, store and scan over the stand-in library.
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { AppState } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { App } from '../../src/App.js';
+import { createBillingService } from '../../src/billing/billingApi.js';
+import { createTestStore } from '../../src/billing/testStore.js';
+import { createMemoryLibrary } from '../../src/library/memoryLibrary.js';
+import { createMemoryStorage } from '../../src/storage/memoryStorage.js';
+import { createTestPixels } from '../support/pixels.js';
+import { NOW } from './items.js';
+
+const appStateListeners = new Set();
+AppState.addEventListener.mockImplementation((event, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+export const setAppState = (state) =>
+  act(async () => appStateListeners.forEach((listener) => listener(state)));
+
+/** A phone: the services that outlive one run of the app. */
+export async function createPhone({ items = [], ...library } = {}) {
+  const testStore = createTestStore();
+  return {
+    library: createMemoryLibrary({ items: await Promise.all(items), ...library }),
+    pixels: await createTestPixels(),
+    storage: createMemoryStorage(),
+    billing: createBillingService(testStore),
+    clock: { now: () => NOW },
+    testStore,
+  };
+}
+
+export async function open(phone) {
+  render(<App services={phone} />);
+  await screen.findByText('Photo Cleaner');
+  return phone;
+}
+
+export async function restart(phone) {
+  screen.unmount();
+  await open(phone);
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+
+/** Waits until the control is there and enabled, then taps it. */
+export async function tap(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+export const untilScanned = () =>
+  waitFor(() => {
+    expect(screen.queryByTestId('headline')).not.toBeNull();
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+
+/** Opens the app on a new phone, scans, and waits on Home. */
+export async function scanned({ isPaid, ...options }) {
+  const phone = await open(await createPhone(options));
+  await tap('Scan library');
+  await untilScanned();
+  if (isPaid) {
+    await tap(/^Similar shots/);
+    await tap('Buy for $4.99');
+    await untilScanned();
+  }
+  return phone;
+}
+
+export const headline = () => screen.getByTestId('headline');
+
+export async function leaveAndReturn() {
+  await setAppState('background');
+  await setAppState('active');
+}
+
+const SWIPES = { left: [-150, 0], right: [150, 0], up: [0, -150] };
+
+export const untilSettled = () =>
+  waitFor(() => {
+    expect(button('Pick')).toBeEnabled();
+    expect(getByGestureTestId('swipe').config.enabled).toBe(true);
+  });
+
+export async function drag([translationX, translationY], state = State.END) {
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX, translationY },
+      { state, translationX, translationY },
+    ]);
+    // The gesture's result crosses from the UI thread in a later task.
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+}
+
+export async function swipe(direction) {
+  await untilSettled();
+  await drag(SWIPES[direction]);
+}
+
+/** The id of the item that a picture really draws. */
+export const drawnIn = (element) =>
+  within(element).UNSAFE_getByType(Image).props.source.uri.replace('file:///', '');
+
+export const mainPicture = () =>
+  drawnIn(within(screen.getByTestId('main-picture')).getByRole('img'));
+
+export const listedIds = () => screen.queryAllByTestId('item').map(drawnIn);
+
+export const expectListed = (ids) => waitFor(() => expect(listedIds()).toEqual(ids));
+
+export const libraryIds = async ({ library }) => (await library.list()).map(({ id }) => id);
+
+/** From Home: accepts the first group of identical copies and goes to Confirm. */
+export async function acceptCopies() {
+  await tap(/^Identical copies/);
+  await swipe('left');
+  await tap('Review deletions');
+}
+
+/** Everything that the screen in front shows or says to a screen reader. */
+export const wordsOnScreen = () =>
+  [
+    ...screen.getAllByText(/./).map((text) => text.children.join('')),
+    ...screen
+      .queryAllByLabelText(/./)
+      .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel),
+  ].join('\n');

@@ -1,0 +1,194 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { isAwake } from 'expo-keep-awake';
+import { failure } from '../../src/failure.js';
+import {
+  button,
+  createPhone,
+  headline,
+  leaveAndReturn,
+  open,
+  restart,
+  scanned,
+  setAppState,
+  swipe,
+  tap,
+  untilScanned,
+  wordsOnScreen,
+} from './app.jsx';
+import { blurry, copies, crowd, MB, oldScreenshot, still, video } from './items.js';
+
+/** Makes `library[method]` wait, from its call number `from` on, until the result is called. */
+function holdBack(library, method, from = 0) {
+  const original = library[method];
+  let calls = 0;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  library[method] = async (...args) => {
+    if (calls++ >= from) await released;
+    return original(...args);
+  };
+  return () => act(async () => release());
+}
+
+describe('the gate', () => {
+  test('says that limited access is not enough, and opens once Settings grants all', async () => {
+    const phone = await open(await createPhone({ access: 'limited' }));
+    expect(screen.getByText('Photo access is limited')).toBeVisible();
+    phone.library.setAccess('full');
+    await leaveAndReturn();
+    expect(await screen.findByRole('button', { name: 'Scan library' })).toBeVisible();
+  });
+
+  test('comes back when access is withdrawn during a review', async () => {
+    const phone = await scanned({ items: copies('lake', 2) });
+    await tap(/^Identical copies/);
+    phone.library.setAccess('denied');
+    await leaveAndReturn();
+    expect(await screen.findByText('Photo access is denied')).toBeVisible();
+    expect(screen.queryByTestId('main-picture', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('says so when Settings cannot be opened', async () => {
+    const host = { openSettings: () => Promise.reject(failure('failed')) };
+    await open(await createPhone({ access: 'denied', host }));
+    await tap('Open Settings');
+    expect(screen.getByText(/^Settings could not be opened/)).toBeVisible();
+  });
+});
+
+describe('the scan', () => {
+  async function halfScanned() {
+    const items = await crowd(6, (index) => ({ ...oldScreenshot, byteSize: 100 + index }));
+    const phone = await createPhone({ items });
+    const release = holdBack(phone.library, 'open', 3);
+    await open(phone);
+    expect(isAwake()).toBe(false);
+    await tap('Scan library');
+    await screen.findByText(/^\d of 6$/);
+    return { phone, release };
+  }
+
+  test('shows its progress, and keeps the screen awake until it ends', async () => {
+    const { release } = await halfScanned();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ max: 6 });
+    expect(isAwake()).toBe(true);
+    await release();
+    await untilScanned();
+    expect(isAwake()).toBe(false);
+  });
+
+  test.each([
+    ['backgrounded', () => setAppState('active')],
+    ['killed', restart],
+  ])('resumes by itself after the app is %s', async (how, comeBack) => {
+    const { phone, release } = await halfScanned();
+    await setAppState('background');
+    await release();
+    await comeBack(phone);
+    await untilScanned();
+    expect(headline()).toHaveTextContent(/^6 items /);
+  });
+
+  test('counts skipped items by cause', async () => {
+    const items = [
+      still('far', { isCloudOnly: true }),
+      still('broken', { bytes: Buffer.from('not a photo') }),
+    ];
+    await scanned({ items });
+    const note = screen.getByText(/^2 items skipped/);
+    expect(note).toHaveTextContent(/1 stored only in the cloud/);
+    expect(note).toHaveTextContent(/1 damaged/);
+  });
+
+  test('says that it failed, and can be tried again', async () => {
+    const phone = await createPhone({ items: copies('lake', 2) });
+    jest.spyOn(phone.library, 'list').mockRejectedValueOnce(failure('failed'));
+    await open(phone);
+    await tap('Scan library');
+    await screen.findByText(/^The scan could not finish/);
+    await tap('Try again');
+    await untilScanned();
+    expect(headline()).toHaveTextContent(/^1 item /);
+  });
+
+  test('after a launch, no group is shown before the flags are read afresh', async () => {
+    const phone = await scanned({ items: copies('lake', 2) });
+    const release = holdBack(phone.library, 'list');
+    await restart(phone);
+    await tap(/^Identical copies, 1 item/);
+    expect(screen.getByText('Checking your library')).toBeVisible();
+    expect(screen.queryByText('All groups reviewed.')).toBeNull();
+    await release();
+    expect(await screen.findByText('Group 1 of 1')).toBeVisible();
+  });
+
+  test('says so when nothing can be saved', async () => {
+    const phone = await createPhone({ items: copies('lake', 2) });
+    phone.storage.setItem = () => Promise.reject(new Error('disk full'));
+    await open(phone);
+    expect(await screen.findByText(/could not be saved/)).toBeVisible();
+  });
+});
+
+describe('Unlock', () => {
+  async function atUnlock(outcome = 'success') {
+    const phone = await scanned({ items: [blurry('dusk')] });
+    phone.testStore.answerWith(outcome);
+    await tap(/^Blurry shots/);
+    return phone;
+  }
+
+  test('names the test store, and a purchase unlocks the cards for good', async () => {
+    const phone = await atUnlock();
+    expect(screen.getByText(/^Test store/)).toBeVisible();
+    await tap('Buy for $4.99');
+    await waitFor(() => expect(button(/^Blurry shots.* kB$/)).toBeVisible());
+    await restart(phone);
+    await tap(/^Blurry shots/);
+    expect(await screen.findByText('Delete: looks blurry')).toBeVisible();
+  });
+
+  test('a cancelled purchase, and a restore with nothing bought, unlock nothing', async () => {
+    const { testStore } = await atUnlock();
+    await tap('Restore');
+    await screen.findByText('No earlier purchase was found.');
+    testStore.answerWith('cancelled');
+    await tap('Buy for $4.99');
+    await screen.findByText('Store unavailable, try again.');
+    await tap('Back');
+    expect(button(/^Blurry shots.*locked$/)).toBeVisible();
+  });
+
+  test('offers nothing to buy until the store gives a price', async () => {
+    const { testStore } = await atUnlock('unavailable');
+    await screen.findByText('Store unavailable, try again.');
+    expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+    testStore.answerWith('success');
+    await tap('Try again');
+    expect(await screen.findByRole('button', { name: 'Buy for $4.99' })).toBeEnabled();
+  });
+});
+
+test('on all nine screens every control has a name, and nothing claims that space was freed', async () => {
+  const items = [...copies('lake', 3), video('hike', { byteSize: 200 * MB })];
+  await open(await createPhone({ items, access: 'undetermined' }));
+  const steps = [
+    () => tap('Allow access'),
+    () => tap('Scan library').then(untilScanned),
+    ...[/^Blurry shots/, 'Back', /^Large files/, 'Back', /^Identical copies/, 'Pick', 'Back'].map(
+      (name) => () => tap(name),
+    ),
+    () => swipe('left'),
+    () => tap('Review deletions'),
+    () => tap('Delete 2 items').then(() => screen.findByText('One step left')),
+    () => tap('Done'),
+    () => tap('Settings', 'tab'),
+    () => screen.findByText('Privacy'),
+  ];
+  for (const step of steps) {
+    expect(wordsOnScreen()).not.toMatch(/freed|reclaimed|saved \d|B saved/i);
+    for (const control of screen.getAllByRole(/^(button|tab|checkbox)$/))
+      expect(control).toHaveAccessibleName();
+    await step();
+  }
+});

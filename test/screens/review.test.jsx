@@ -1,0 +1,220 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { State } from 'react-native-gesture-handler';
+import {
+  button,
+  drag,
+  expectListed,
+  headline,
+  leaveAndReturn,
+  mainPicture,
+  restart,
+  scanned,
+  swipe,
+  tap,
+  untilScanned,
+  untilSettled,
+  wordsOnScreen,
+} from './app.jsx';
+import { burst, copies, MB, screenshotAged, video } from './items.js';
+
+const twoGroups = () => [
+  ...copies('small', 2, { byteSize: 1 * MB }),
+  ...copies('big', 2, { byteSize: 5 * MB }),
+];
+const expectMain = (id) => waitFor(() => expect(mainPicture()).toBe(id));
+
+async function review(options, card = /^Identical copies/) {
+  const phone = await scanned(options);
+  await tap(card);
+  await untilSettled();
+  return phone;
+}
+
+describe('Group Review', () => {
+  test('shows the largest saving first, with its reason, dimensions and size', async () => {
+    await review({ items: twoGroups() });
+    await expectMain('big-0');
+    expect(screen.getByText('Keep: the oldest copy')).toBeVisible();
+    expect(screen.getByText(/2026.* · 1024 × 768 · 5 MB$/)).toBeVisible();
+    await tap('Keep all');
+    await expectMain('small-0');
+    expect(screen.getByText('Group 2 of 2')).toBeVisible();
+  });
+
+  test('a second tap or swipe that lands as the next group appears decides nothing', async () => {
+    await review({ items: twoGroups() });
+    // No timer can run between these four, so they are as quick on any machine.
+    fireEvent.press(button('Mark 1 to delete'));
+    fireEvent.press(button('Mark 1 to delete'));
+    fireEvent.press(button(/^Accept all/));
+    await drag([-150, 0]);
+    expect(screen.getByText('1 pending deletion')).toBeVisible();
+    expect(screen.getByText('Group 2 of 2')).toBeVisible();
+  });
+
+  test('a short, downward or interrupted drag decides nothing', async () => {
+    await review({ items: twoGroups() });
+    await drag([-79, 0]);
+    await drag([-100, 200]);
+    await drag([-200, 0], State.CANCELLED);
+    expect(screen.getByText('Group 1 of 2')).toBeVisible();
+  });
+
+  test('a tap shows a thumbnail until it is tapped again, and says why a favourite stays', async () => {
+    await review({ items: burst('hill', [{ isFavorite: true }, {}]), isPaid: true }, /^Similar/);
+    await tap(/^Favourite: /);
+    await expectMain('hill-1');
+    expect(screen.getByText('Favourite, so always kept')).toBeVisible();
+    await tap(/^Favourite: /);
+    await expectMain('hill-0');
+  });
+
+  test('a video in a group can be played', async () => {
+    const clip = await video('clip');
+    await review({ items: [clip, { ...clip, id: 'copy', createdAt: clip.createdAt + 1 }] });
+    await tap('Play video');
+    const { player } = (await screen.findByTestId('video')).props;
+    expect(player.uri).toBe('file:///clip');
+    expect(player.play).toHaveBeenCalled();
+  });
+
+  test('Accept all takes the undecided groups, and one Undo gives them back', async () => {
+    await review({ items: [100, 200, 300].map(screenshotAged) }, /^Old screenshots/);
+    await tap('Keep');
+    await tap('Accept all (2 groups)');
+    expect(screen.getByText('2 pending deletions')).toBeVisible();
+    fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
+    expect(screen.getByText('0 pending deletions')).toBeVisible();
+    expect(screen.getByText('Group 2 of 3')).toBeVisible();
+  });
+
+  test("Undo goes back to another category's group", async () => {
+    await review({ items: [...copies('lake', 2), screenshotAged(100)] });
+    await swipe('left');
+    await tap('Back');
+    await tap(/^Old screenshots/);
+    await tap('Undo');
+    await expectMain('lake-0');
+    expect(button('Undo')).toBeDisabled();
+  });
+
+  test('undoing any sequence of decisions shows each earlier screen again', async () => {
+    await review({ items: ['a', 'b', 'c', 'd'].flatMap((name) => copies(name, 3)) });
+    const decide = {
+      accept: () => swipe('left'),
+      keep: () => swipe('right'),
+      acceptAll: () => tap(/^Accept all/),
+      async pick() {
+        await swipe('up');
+        fireEvent.press(screen.getAllByRole('checkbox')[1]);
+        await tap(/^Save/);
+      },
+    };
+    const shown = () =>
+      wordsOnScreen().match(/^(Group \d|All groups|\d+ pending|Photo,|Delete:).*/gm);
+    const steps = fc.array(fc.constantFrom(...Object.keys(decide), 'undo'), {
+      minLength: 4,
+      maxLength: 6,
+    });
+
+    for (const sequence of fc.sample(steps, { seed: 1, numRuns: 3 })) {
+      const history = [];
+      async function undo() {
+        await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]));
+        expect(shown()).toEqual(history.pop());
+      }
+      for (const step of sequence) {
+        if (step === 'undo' || screen.queryByText('All groups reviewed.')) {
+          if (history.length > 0) await undo();
+        } else {
+          history.push(shown());
+          await decide[step]();
+          expect(shown()).not.toEqual(history.at(-1));
+        }
+      }
+      while (history.length > 0) await undo();
+      expect(button('Undo')).toBeDisabled();
+    }
+  });
+
+  test('decisions survive a restart and a rescan', async () => {
+    const phone = await review({ items: twoGroups() });
+    await swipe('left');
+    await swipe('right');
+    await restart(phone);
+    await untilScanned();
+    await tap('Settings', 'tab');
+    await tap('Rescan');
+    await untilScanned();
+
+    expect(headline()).toHaveTextContent('1 item · 5 MB');
+    await tap(/^Identical copies/);
+    expect(screen.getByText('All groups reviewed.')).toBeVisible();
+    await tap('Review deletions');
+    await expectListed(['big-1']);
+  });
+
+  test('the group on screen stays when a rescan finds a larger one', async () => {
+    const phone = await review({ items: copies('small', 2, { byteSize: 1 * MB }) });
+    phone.library.put(await Promise.all(copies('big', 2, { byteSize: 5 * MB })));
+    await leaveAndReturn();
+    await screen.findByText('Group 1 of 2');
+    await expectMain('small-0');
+  });
+
+  test('a keeper that was sent from the Large list says so, and accepting keeps it', async () => {
+    await scanned({ items: copies('lake', 2, { byteSize: 60 * MB }) });
+    await tap(/^Large files/);
+    for (const box of screen.getAllByRole('checkbox')) fireEvent.press(box);
+    await tap('Send 2 items to Confirm');
+    await tap('Back');
+    await tap('Back');
+    await tap(/^Identical copies/);
+    expect(screen.getByText(/^Already pending deletion/)).toBeVisible();
+    await swipe('left');
+    await tap('Review deletions');
+    await expectListed(['lake-1']);
+  });
+});
+
+describe('Manual Pick', () => {
+  const boxes = () => screen.getAllByRole('checkbox');
+
+  test('starts from the suggestion, must leave one member, and saves what is ticked', async () => {
+    await review({ items: copies('lake', 3) });
+    await swipe('up');
+    expect(screen.getAllByRole('checkbox', { checked: true })).toEqual(boxes().slice(1));
+
+    fireEvent.press(boxes()[0]);
+    expect(screen.getByText(/^Leave at least one/)).toBeVisible();
+    expect(button(/^Save/)).toBeDisabled();
+
+    fireEvent.press(boxes()[2]);
+    await tap('Save: mark 2 items to delete');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^2 items marked to delete/);
+    await tap('Review deletions');
+    await expectListed(['lake-0', 'lake-1']);
+  });
+
+  test('favourites and edited items are locked and cannot be ticked', async () => {
+    const items = burst('hill', [{ isFavorite: true }, { isEdited: true }, {}]);
+    await review({ items, isPaid: true }, /^Similar/);
+    await tap('Pick');
+    for (const name of [/^Favourite, locked/, /^Edited, locked/]) {
+      fireEvent.press(screen.getByRole('checkbox', { name }));
+      expect(screen.getByRole('checkbox', { name })).not.toBeChecked();
+    }
+    expect(button('Save: mark 1 item to delete')).toBeEnabled();
+  });
+
+  test('a group that changes while it is open must be looked at again', async () => {
+    const phone = await review({ items: copies('lake', 3) });
+    await tap('Pick');
+    phone.library.remove(['lake-2']);
+    await leaveAndReturn();
+    await tap('Back to review');
+    expect(button('Mark 1 to delete')).toBeVisible();
+    expect(screen.getByText('0 pending deletions')).toBeVisible();
+  });
+});
