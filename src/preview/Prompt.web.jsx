@@ -1,0 +1,37 @@
+import { useCallback, useState } from 'react';
+import { Modal, Text, View } from 'react-native';
+import { Button } from '../screens/parts/Button.jsx';
+import { styles } from '../screens/styles.js';
+
+/** `ask(question)` resolves to the value of the choice made. Escape makes the last choice. */
+export function usePrompt() {
+  const [question, setQuestion] = useState(null);
+  const ask = useCallback(
+    (asked) =>
+      new Promise((answer) => setQuestion({ ...asked, answer })).finally(() => setQuestion(null)),
+    [],
+  );
+  return { question, ask };
+}
+
+export const Prompt = ({ title, text, choices, answer }) => (
+  <Modal transparent aria-label={title} onRequestClose={() => answer(choices.at(-1).value)}>
+    <View style={styles.scrim}>
+      <View style={styles.dialog}>
+        <Text style={styles.explanation}>A stand-in for your phone’s own screen</Text>
+        <Text style={styles.heading}>{title}</Text>
+        {text && <Text style={styles.body}>{text}</Text>}
+        <View style={styles.stack}>
+          {choices.map((choice) => (
+            <Button
+              key={choice.title}
+              title={choice.title}
+              look="outline"
+              onPress={() => answer(choice.value)}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  </Modal>
+);

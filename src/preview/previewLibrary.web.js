@@ -1,0 +1,98 @@
+import pLimit from 'p-limit';
+import { SCAN_CONCURRENCY } from '../constants.js';
+import { createMemoryLibrary } from '../library/memoryLibrary.js';
+import { reduceFrames, reducePhoto } from '../pixels/browserMedia.web.js';
+import { countOf } from '../screens/format.js';
+
+const FREE_BYTES = 1_240_000_000;
+
+// Enough for the group in view, so that holding a thumbnail again does not decode a HEIC again.
+const THUMBNAILS_KEPT = 48;
+
+const ACCESS_CHOICES = [
+  { title: 'Allow full access', value: 'full' },
+  { title: 'Limit access', value: 'limited' },
+  { title: 'Don’t allow', value: 'denied' },
+];
+
+// A phone reports a return from Settings or Photos as the app becoming active, and so does this.
+const returnToApp = () => document.dispatchEvent(new Event('visibilitychange'));
+
+function createThumbnails(itemOf) {
+  const limit = pLimit(SCAN_CONCURRENCY);
+  const recent = new Map();
+
+  async function draw({ blob, mediaType, durationSec }, side) {
+    if (mediaType !== 'video') return reducePhoto(blob, side);
+    const [frame] = await reduceFrames(blob, [durationSec / 2], side);
+    return frame;
+  }
+
+  return async ({ id }, side) => {
+    const key = `${side}:${id}`;
+    const drawing = recent.get(key) ?? limit(draw, itemOf(id), side);
+    recent.delete(key);
+    recent.set(key, drawing);
+    if (recent.size > THUMBNAILS_KEPT) recent.delete(recent.keys().next().value);
+    return { source: { uri: await drawing }, release() {} };
+  };
+}
+
+/**
+ * The stand-in library over items that hold a `blob`, with `ask` in place of the system's prompts.
+ * A browser cannot write to a Blob, so deleting only takes an item off this list.
+ */
+export function createPreviewLibrary({ items, access, ask }) {
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const videoUrls = new Map();
+  let trashed = [];
+
+  const host = {
+    readBytes: ({ blob }) => blob.arrayBuffer(),
+
+    uriOf({ id, blob }) {
+      if (!videoUrls.has(id)) videoUrls.set(id, URL.createObjectURL(blob));
+      return videoUrls.get(id);
+    },
+
+    askAccess: () => ask({ title: 'Allow access to your photo library?', choices: ACCESS_CHOICES }),
+
+    async askTrash(ids) {
+      const isAllowed = await ask({
+        title: `Allow the app to delete ${countOf(ids.length, 'item')}?`,
+        text: 'They only leave this preview. No file is changed.',
+        choices: [
+          { title: 'Delete', value: true },
+          { title: 'Don’t allow', value: false },
+        ],
+      });
+      if (isAllowed) trashed.push(...ids);
+      return isAllowed;
+    },
+
+    async openSettings() {
+      library.setAccess(await ask({ title: 'Settings: photo access', choices: ACCESS_CHOICES }));
+      returnToApp();
+    },
+
+    async openPhotos() {
+      const isEmptied = await ask({
+        title: 'Photos: Recently Deleted',
+        text: `This album holds ${countOf(trashed.length, 'item')}.`,
+        choices: [
+          { title: 'Empty the album', value: true },
+          { title: 'Back to the app', value: false },
+        ],
+      });
+      if (isEmptied) {
+        const bytes = trashed.reduce((sum, id) => sum + itemsById.get(id).byteSize, 0);
+        library.setFreeSpace((await library.freeSpace()) + bytes);
+        trashed = [];
+      }
+      returnToApp();
+    },
+  };
+
+  const library = createMemoryLibrary({ items, access, host, freeBytes: FREE_BYTES });
+  return { ...library, thumbnail: createThumbnails((id) => itemsById.get(id)) };
+}

@@ -1,0 +1,1 @@
+export { Preview as WithServices } from './preview/Preview.web.jsx';

@@ -1,0 +1,28 @@
+import { execFile } from 'node:child_process';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { drawSample } from './sample.js';
+
+const { resolve } = createRequire(import.meta.url);
+
+const exportApp = (root, folder) =>
+  promisify(execFile)(
+    process.execPath,
+    [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
+    { cwd: root, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+
+/** Writes the web app to `folder`, with CanvasKit beside it and the sample library in its page. */
+export async function buildPreview(root, folder) {
+  const [sample] = await Promise.all([drawSample(), exportApp(root, folder)]);
+  await copyFile(resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), join(folder, 'canvaskit.wasm'));
+
+  const page = join(folder, 'index.html');
+  const data = `<script id="sample-library" type="application/json">${JSON.stringify(sample)}</script>`;
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace('</body>', () => `${data}</body>`),
+  );
+}
