@@ -74,7 +74,7 @@ export const drawSample = () =>
     ...resaved('cabin', 150),
     ...resaved('pines', 48, PORTRAIT),
     ...burst('valley', 21, [{}, {}, {}, { isEdited: true }]),
-    ...burst('summit', 75, [{}, { isFavorite: true }]),
+    ...burst('harbour', 75, [{}, { isFavorite: true }]),
     video('walk-0', 40, 'walk', { frames: 6 }),
     video('walk-1', later(40, 10), 'walk', { frames: 6, start: 4 }),
     photo('blurry-0', 12, scene('dusk').then(blurred)),

@@ -1,0 +1,94 @@
+// Drives the browser preview with a real finger or mouse.
+import { test as base, expect } from '@playwright/test';
+
+const SWIPES = { left: [-140, 0], right: [140, 0], up: [0, -110] };
+const STEPS = 8;
+
+async function centreOf(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function fingerOn(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return {
+    down: (point) => send('touchStart', point),
+    move: (point) => send('touchMove', point),
+    up: () => send('touchEnd'),
+  };
+}
+
+const mouseOn = ({ mouse }) => ({
+  down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+  move: ({ x, y }) => mouse.move(x, y),
+  up: () => mouse.up(),
+});
+
+export async function drive(page, pointerName = 'finger') {
+  const pointer = pointerName === 'finger' ? await fingerOn(page) : mouseOn(page);
+  // Screens further down the stack stay in the page, hidden.
+  const shown = (locator) => locator.filter({ visible: true });
+  const app = {
+    button: (name) => page.getByRole('button', { name, exact: true }),
+    text: (text) => shown(page.getByText(text, { exact: true })),
+    byId: (id) => shown(page.getByTestId(id)),
+    tap: (name) => app.button(name).click(),
+    mainPicture: () => app.byId('main-picture').getByRole('img'),
+    untilSettled: () => expect(app.button('Pick')).toBeEnabled(),
+    release: pointer.up,
+
+    async hold(locator) {
+      await pointer.down(await centreOf(locator));
+    },
+
+    async swipe(direction) {
+      await app.untilSettled();
+      const [dx, dy] = SWIPES[direction];
+      const { x, y } = await centreOf(app.byId('main-picture'));
+      await pointer.down({ x, y });
+      for (let step = 1; step <= STEPS; step++) {
+        await pointer.move({ x: x + (dx * step) / STEPS, y: y + (dy * step) / STEPS });
+      }
+      await pointer.up();
+    },
+
+    async passGate() {
+      await page.goto('/');
+      await app.tap('Allow access');
+      await app.tap('Allow full access');
+    },
+
+    async scan() {
+      await app.tap('Scan library');
+      await expect(app.byId('headline')).toBeVisible({ timeout: 120_000 });
+      await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 120_000 });
+    },
+
+    async buy() {
+      await app.tap(/^Similar shots.*locked$/);
+      await app.tap('Buy for $4.99');
+    },
+
+    async openFolder(path) {
+      const chooser = page.waitForEvent('filechooser');
+      await app.tap('Open folder');
+      await (await chooser).setFiles(path);
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  pointer: ['finger', { option: true }],
+  async app({ page, pointer }, run) {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await run(await drive(page, pointer));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
