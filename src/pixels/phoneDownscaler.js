@@ -4,7 +4,7 @@ import { PICTURE_JPEG_QUALITY, PICTURE_SIDE } from '../constants.js';
 import { failure } from '../failure.js';
 import { pictureSize } from './pictureSize.js';
 
-// Android resizes in one bilinear step, which turns noise into sharpness unless it is at most a
+// Android resizes in one bilinear step, which turns noise into sharpness unless it is an exact
 // halving. So the decoder reduces to twice the size, and the last step averages 2 × 2 pixels.
 const LOAD_SIDE = 2 * PICTURE_SIDE;
 
@@ -35,7 +35,12 @@ async function downscale(source) {
   const context = ImageManipulator.manipulate(source);
   let image;
   try {
-    context.resize(pictureSize(source));
+    const { width, height } = pictureSize(source);
+    // A source under twice the size is enlarged first, so that a chat's copy is filtered as its
+    // original is.
+    if (width < source.width || height < source.height) {
+      context.resize({ width: 2 * width, height: 2 * height }).resize({ width, height });
+    }
     image = await context.renderAsync();
     return await encode(image);
   } finally {

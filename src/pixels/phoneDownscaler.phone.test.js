@@ -29,6 +29,7 @@ test('the first picture sweeps away what a killed launch left', async () => {
 test.each([
   [2000, 1500, 512, 384],
   [900, 1600, 288, 512],
+  [800, 600, 512, 384],
   [300, 200, 300, 200],
   [8000, 4, 512, 1],
 ])('a photo of %i × %i becomes %i × %i', async (width, height, toWidth, toHeight) => {
