@@ -1,12 +1,9 @@
-import { MAX_LOOKS_PER_ITEM, RESAVED_MAX_DISTANCE } from '../constants.js';
+import { MAX_LOOKS_PER_ITEM, RESAVED_MAX_DISTANCE, SHAPE_TOLERANCE } from '../constants.js';
 import { each } from '../steps.js';
 import { createHashIndex } from './hashIndex.js';
 import { matchedGroups } from './matching.js';
 import { createShortlists } from './shortlists.js';
 import { byOldest, isComparable, isFromChat, isSameKind, pixelsOf } from './traits.js';
-
-// Chat apps round a picture's sides, some to a multiple of 16. Beyond that it is a crop.
-const SHAPE_TOLERANCE = 0.03;
 
 const isCameraOriginal = (asset) => asset.hasCameraMetadata && !isFromChat(asset);
 
