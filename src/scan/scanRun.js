@@ -1,14 +1,11 @@
 import pLimit from 'p-limit';
-import { BATCH_SIZE } from '../constants.js';
+import { BATCH_SIZE, MAX_SCAN_ROUNDS } from '../constants.js';
 import { groupAssets } from '../grouping/groupingApi.js';
 import { runInSlices } from '../slices.js';
 import { chunks } from '../steps.js';
 import { createExaminer } from './examiner.js';
 import { createReader } from './reader.js';
 import { survey } from './survey.js';
-
-// A still library settles in four rounds. One that never stops changing must not scan for ever.
-const MAX_SCAN_ROUNDS = 12;
 
 /**
  * One scan, in rounds: list the library, group what is known, then do the work that this shows.

@@ -42,7 +42,7 @@ const decide =
   };
 
 // A rescan can change a group while it is on screen, and the owner decides only on what they saw.
-const faceOf = (group) => JSON.stringify([group.memberIds, group.proposedIds, group.status]);
+export const faceOf = (group) => JSON.stringify([group.memberIds, group.proposedIds, group.status]);
 
 const decideShown = (shown, deleteIds) => (dispatch, getState) => {
   const group = selectGroup(getState(), shown.id);
