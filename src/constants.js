@@ -16,8 +16,12 @@ export const DEFAULT_SETTINGS = { largeThresholdBytes: 50_000_000, screenshotAge
 
 // ---- Grouping ----
 
-// Keepers that an item is examined against, per category. Each costs up to two picture loads.
+// Keepers that an item is examined against, in both categories together.
+// Each costs up to two picture loads.
 export const MAX_LOOKS_PER_ITEM = 4;
+
+// Chat apps round a picture's sides, some to a multiple of 16. Beyond that it is a crop.
+export const SHAPE_TOLERANCE = 0.03;
 
 // Neighbours compared on each side, in time or in a crowded hash bucket. Keeps a burst linear.
 export const SEARCH_REACH = 16;
@@ -43,6 +47,9 @@ export const MAX_PICTURE_PIXELS = 250_000_000;
 
 // Long work gives the thread back this often, so that a touch is never kept waiting.
 export const SLICE_MS = 16;
+
+// A still library settles in four rounds. One that never stops changing must not scan for ever.
+export const MAX_SCAN_ROUNDS = 12;
 
 // Both systems report one change as a flurry of events.
 export const CHANGE_SETTLE_MS = 2 * SECOND_MS;
@@ -83,10 +90,11 @@ export const PICTURE_SIDE = 512;
 // The downscale crosses from native code as a JPEG. Lower qualities add edges of their own.
 export const PICTURE_JPEG_QUALITY = 0.95;
 
+// A picture with a shorter side shows too little for a second look, and matches nothing.
+export const SHORTEST_SIDE = 48;
+
 // The most by which a re-saved copy differs from its original. Levels run from 0 to 255.
 export const SAME_PICTURE = {
-  // In pixels. A smaller picture shows too little to tell two things apart.
-  shortestSide: 48,
   // Colour, over all cells and in the worst. Compression stays under these; a tint or a sticker does not.
   colour: 2.7,
   worstColour: 16,
@@ -132,29 +140,38 @@ export const SAME_FRAME = {
   tint: 2.5,
   saturation: 0.09,
   tone: 3,
+  // Missed focus changes every edge a little, so a mark must be this many times stronger.
+  refocusSlack: 3,
 };
 
-// Writing is found in spots of 8 px and judged in patches of 16 spots.
+// Writing is found in spots of 8 px, and judged in patches of 16 spots.
 export const WRITING = {
-  // The share of a picture's contrast that is ink. Scanned receipts lie above it, and scenery below.
-  documentShare: 0.45,
-  // A patch with this much ink is examined, and this many of them make a document.
+  // A patch with this many spots of ink is examined wherever it is.
   denseInk: 9,
-  documentPatches: 30,
-  // Paper is light and even across a patch, in levels.
+  // Paper is light, and even across a patch. In levels.
   paperLevel: 140,
   paperUnevenness: 20,
-  // Print is ink on very even paper. Fewer such patches make a document: a receipt on a table.
+  // Print is ink on very even paper.
   printInk: 8,
   printUnevenness: 12,
   burntOutLevel: 245,
-  documentPrintPatches: 16,
-  // With this many, the paper must match more closely, since one line may be all that differs.
-  printPatches: 5,
-  printLikeness: 0.7,
   // A correlation. Other words on the same lines come to about 0.1, and the same words to 0.8.
   likeness: 0.52,
+  // With this many patches of print, paper must match more closely: one line may be all that differs.
+  printPatches: 5,
+  printLikeness: 0.7,
+  // Patches that may differ away from paper.
   mayDiffer: 2,
+};
+
+// Any one of these makes a picture a document, which is never Similar.
+export const DOCUMENT = {
+  // Shares of its contrast that are ink, or lie on paper. Scanned receipts are near 0.9 by both.
+  inkShare: 0.45,
+  paperShare: 0.7,
+  // Patches of writing. These find a page or a receipt on a busy table.
+  densePatches: 30,
+  printPatches: 16,
 };
 
 // A picture whose cells span fewer grey levels than this is one flat tone, such as a black frame.

@@ -31,8 +31,17 @@ export function product(a, b, { x, y, width, height }, dx, dy) {
   let sum = 0;
   for (let row = y, last = y + height; row < last; row++) {
     let i = row * strideA + x;
-    for (let j = (row + dy) * strideB + x + dx, end = i + width; i < end;)
-      sum += first[i++] * second[j++];
+    let j = (row + dy) * strideB + x + dx;
+    const end = i + width;
+    // Four at a time: this is the scene look's hottest loop, and a turn of it costs as much as a product.
+    for (const whole = end - 3; i < whole;) {
+      sum +=
+        first[i++] * second[j++] +
+        first[i++] * second[j++] +
+        first[i++] * second[j++] +
+        first[i++] * second[j++];
+    }
+    while (i < end) sum += first[i++] * second[j++];
   }
   return sum;
 }
@@ -69,11 +78,11 @@ export const scorerOf = (a, b, block) => (dx, dy) =>
 
 /** The offset within `reach` of `from` at which `score` is highest. */
 export function bestOffset(score, from, reach) {
-  const best = { dx: from.dx, dy: from.dy, score: -Infinity };
+  let best = { dx: from.dx, dy: from.dy, score: -Infinity };
   for (let dy = from.dy - reach; dy <= from.dy + reach; dy++) {
     for (let dx = from.dx - reach; dx <= from.dx + reach; dx++) {
       const found = score(dx, dy);
-      if (found > best.score) Object.assign(best, { dx, dy, score: found });
+      if (found > best.score) best = { dx, dy, score: found };
     }
   }
   return best;

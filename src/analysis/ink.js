@@ -73,5 +73,5 @@ export const inkOf = remembered((plane) => {
       if (depth >= BUSY_DEPTH || spots[spot]) busy++;
     }
   }
-  return { columns, rows, spots, highs, share: Math.max(dark, light) / (busy + 10) };
+  return { columns, rows, spots, highs, lows, share: Math.max(dark, light) / (busy + 10) };
 });

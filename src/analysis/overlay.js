@@ -1,5 +1,5 @@
 // Two pictures laid over each other, cell on cell: how they differ all over, and in any one place.
-import { MARK } from '../constants.js';
+import { MARK, SHORTEST_SIDE } from '../constants.js';
 import { leastSquares } from './leastSquares.js';
 import { greyOf, halve, resampledGreyOf } from './planes.js';
 
@@ -7,21 +7,18 @@ const MOST_SAMPLES = 500;
 const EDGE_STEP = 5;
 const TERMS = 6;
 
-const bySize = (...pictures) => pictures.sort((a, b) => a.width * a.height - b.width * b.height);
-
-/** Whether one scales to the other, allowing for two roundings of the short side. */
-export function haveSameShape(a, b) {
-  const [small, large] = bySize(a, b);
-  const scale = Math.max(small.width, small.height) / Math.max(large.width, large.height);
-  return (
-    Math.abs(large.width * scale - small.width) + Math.abs(large.height * scale - small.height) <
-    1.6
-  );
+/** Whether their proportions agree to within `tolerance`, a share, and a pixel of rounding each. */
+export function haveSameShape(a, b, tolerance) {
+  const rounding = 2 / Math.min(a.width, a.height, b.width, b.height);
+  return Math.abs(Math.log((a.width * b.height) / (a.height * b.width))) <= tolerance + rounding;
 }
+
+/** Whether both are large enough to tell two things apart. */
+export const areLegible = (a, b) => Math.min(a.width, a.height, b.width, b.height) >= SHORTEST_SIDE;
 
 /** Both pictures in grey, on the smaller one's cells. */
 export function overlay(a, b) {
-  const [small, large] = bySize(a, b);
+  const [small, large] = a.width * a.height <= b.width * b.height ? [a, b] : [b, a];
   const own = greyOf(small);
   const [stepX, stepY] = [(2 * large.width) / small.width, (2 * large.height) / small.height];
   const isSameSize = stepX === 2 && stepY === 2;
@@ -104,11 +101,11 @@ function contrastAt({ width, values }, i) {
 }
 
 /** Whether any one cell changed by more than resizing and this pair's own noise explain. */
-export function hasMark(pair, { weights, noise }) {
+export function hasMark(pair, { weights, noise }, slack = 1) {
   const { own, other } = pair;
   const { width, height, values } = own;
   const others = other.values;
-  const floor = MARK.floor + MARK.perNoise * noise;
+  const floor = slack * (MARK.floor + MARK.perNoise * noise);
   const floorSquared = floor * floor;
   for (let y = 1; y < height - 1; y++) {
     for (let i = y * width + 1, end = i + width - 2; i < end; i++) {

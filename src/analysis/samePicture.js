@@ -1,6 +1,6 @@
-import { SAME_PICTURE } from '../constants.js';
+import { SAME_PICTURE, SHAPE_TOLERANCE } from '../constants.js';
 import { colourGap } from './colour.js';
-import { fitResizing, hasMark, haveSameShape, overlay, toneGap } from './overlay.js';
+import { areLegible, fitResizing, hasMark, haveSameShape, overlay, toneGap } from './overlay.js';
 
 function hasSameColours(a, b) {
   const { typical, worst, saturation } = colourGap(a, b);
@@ -16,9 +16,8 @@ const isOnlyResized = ({ shift, softening, noise }) =>
 
 /** Whether one picture is the other, resized and compressed and nothing more. */
 export function isSamePicture(copy, keeper) {
-  if (Math.min(copy.width, copy.height, keeper.width, keeper.height) < SAME_PICTURE.shortestSide)
-    return false;
-  if (!haveSameShape(copy, keeper) || !hasSameColours(copy, keeper)) return false;
+  if (!areLegible(copy, keeper) || !haveSameShape(copy, keeper, SHAPE_TOLERANCE)) return false;
+  if (!hasSameColours(copy, keeper)) return false;
   const pair = overlay(copy, keeper);
   if (toneGap(pair) > SAME_PICTURE.tone) return false;
   const fit = fitResizing(pair);

@@ -1,16 +1,20 @@
 import { SAME_FRAME, SAME_PICTURE, SAME_SCENE } from '../constants.js';
 import { motionBetween, STILL_CAMERA } from './alignment.js';
 import { colourChange } from './colour.js';
-import { exposedAlike, fitResizing, hasMark, haveSameShape, overlay, toneGap } from './overlay.js';
+import { isDocument } from './documents.js';
+import {
+  areLegible,
+  exposedAlike,
+  fitResizing,
+  hasMark,
+  haveSameShape,
+  overlay,
+  toneGap,
+} from './overlay.js';
 import { patchesOf } from './patches.js';
 import { pyramidOf } from './pyramid.js';
 import { likenessInPlace, sharedDetail } from './sharedDetail.js';
-import { hasSameWriting, isDocument } from './writing.js';
-
-function areComparable(a, b) {
-  if (Math.min(a.width, a.height, b.width, b.height) < SAME_PICTURE.shortestSide) return false;
-  return Math.abs(Math.log((a.width * b.height) / (a.height * b.width))) <= SAME_SCENE.shape;
-}
+import { hasSameWriting } from './writing.js';
 
 /** The one with more writing first. The order depends on content alone, so the verdict is symmetric. */
 function inOrder(a, b) {
@@ -29,7 +33,7 @@ function inOrder(a, b) {
 
 /** No hand holds a camera this still: one picture was made from the other, or on a tripod. */
 const isSameFrame = (a, b) =>
-  haveSameShape(a, b) &&
+  haveSameShape(a, b, 0) &&
   likenessInPlace(pyramidOf(a).medium, pyramidOf(b).medium) >= SAME_FRAME.likeness;
 
 /** Within one frame only exposure and focus may differ. Anything else could be someone's edit. */
@@ -39,7 +43,9 @@ function isUnedited(a, b) {
   const pair = exposedAlike(overlay(a, b));
   if (toneGap(pair) > SAME_FRAME.tone) return false;
   const fit = fitResizing(pair);
-  return fit.softening > SAME_PICTURE.softening || !hasMark(pair, fit);
+  const isRefocused = fit.softening > SAME_PICTURE.softening;
+  if (hasMark(pair, fit, isRefocused ? SAME_FRAME.refocusSlack : 1)) return false;
+  return hasSameWriting(pyramidOf(a).large, pyramidOf(b).large, STILL_CAMERA, true);
 }
 
 function isRetake(a, b) {
@@ -68,8 +74,8 @@ function isRetake(a, b) {
 
 /** Whether two pictures show one moment, allowing for a hand-held shift, exposure, a blink or focus. */
 export function isSameScene(one, other) {
-  if (!areComparable(one, other)) return false;
-  if ([one, other].some((picture) => isDocument(pyramidOf(picture).large))) return false;
+  if (!areLegible(one, other) || !haveSameShape(one, other, SAME_SCENE.shape)) return false;
+  if (isDocument(one) || isDocument(other)) return false;
   const [a, b] = inOrder(one, other);
   return isSameFrame(a, b) ? isUnedited(a, b) : isRetake(a, b);
 }

@@ -1,11 +1,13 @@
 import { WRITING } from '../constants.js';
 import { moved, movedBack, STILL_CAMERA } from './alignment.js';
 import { bestOffset, detailOf, refined, scorerOf, STILL } from './detail.js';
-import { inkOf } from './ink.js';
 import { PATCH_SIDE, patchesOf } from './patches.js';
 
 // In cells. Most patches are found close to where the camera's motion puts them.
 const REACHES = [1, 4];
+
+// Bounds the time that one look takes.
+const MOST_PATCHES = 30;
 
 // Slope that is taken for noise: in squared levels, and as a share of the stronger direction, since
 // along a plank or a wire there is nothing else.
@@ -59,29 +61,16 @@ function patchLikeness(a, b, motion, patch, reach) {
   return Math.min(...directions.map(({ both, strength }) => (both + noise) / (strength + noise)));
 }
 
-const isDense = ({ ink }) => ink >= WRITING.denseInk;
+export const isDense = ({ ink }) => ink >= WRITING.denseInk;
 const isOnPaper = ({ ground, unevenness }) =>
   ground >= WRITING.paperLevel && unevenness <= WRITING.paperUnevenness;
 
 // A burnt-out sky behind branches is even too. A photo of paper is exposed for the paper.
-const isPrint = ({ ink, ground, unevenness }) =>
+export const isPrint = ({ ink, ground, unevenness }) =>
   ink >= WRITING.printInk &&
   ground >= WRITING.paperLevel &&
   ground < WRITING.burntOutLevel &&
   unevenness <= WRITING.printUnevenness;
-
-/**
- * Whether a plane is a page, receipt, slide or board. At this size another total cannot be told from
- * a shifted camera, so a document is never the same scene as anything.
- */
-export function isDocument(plane) {
-  if (inkOf(plane).share > WRITING.documentShare) return true;
-  const patches = patchesOf(plane);
-  return (
-    patches.filter(isDense).length >= WRITING.documentPatches ||
-    patches.filter(isPrint).length >= WRITING.documentPrintPatches
-  );
-}
 
 /**
  * Whether what looks like writing in `a` reads the same in `b`. Wires and railings look like writing
@@ -93,7 +82,7 @@ export function hasSameWriting(a, b, motion, isRigid) {
   const mustMatch = (patch) => (isRigid || hasPrint) && isOnPaper(patch);
   const examined = patchesOf(a)
     .filter((patch) => isDense(patch) || mustMatch(patch))
-    .slice(0, WRITING.documentPatches);
+    .slice(0, MOST_PATCHES);
   let differing = 0;
   for (const patch of examined) {
     const needed = hasPrint && isOnPaper(patch) ? WRITING.printLikeness : WRITING.likeness;

@@ -26,6 +26,7 @@ const NOTHING_KNOWN = {
  */
 export function createFolderLibrary({ folder, entries, isDescribed, readsVideo, concurrency }) {
   const files = new Map();
+  let listing;
 
   async function probe(id, mediaType) {
     const file = path.join(folder, id);
@@ -52,12 +53,15 @@ export function createFolderLibrary({ folder, entries, isDescribed, readsVideo, 
     };
   }
 
+  async function listOnce() {
+    const limit = pLimit(concurrency);
+    const rows = await Promise.all(entries.map((entry) => limit(rowOf, entry)));
+    return isDescribed ? rows : foldPairs(rows);
+  }
+
   return {
-    async list() {
-      const limit = pLimit(concurrency);
-      const rows = await Promise.all(entries.map((entry) => limit(rowOf, entry)));
-      return isDescribed ? rows : foldPairs(rows);
-    },
+    // A scan lists again to catch changes. A folder's files are read once.
+    list: () => (listing ??= listOnce()),
 
     async open({ id }) {
       const { error, ...file } = files.get(id);

@@ -51,7 +51,7 @@ export function summaryOf({ headline, groups, assets, large, skipped }, total) {
     ...Object.entries(CATEGORIES).map((entry) => categoryRow(groups, entry)),
     row('Proposed', headline.count, sizeOf(headline.bytes)),
     '',
-    row('Large files', large.length, sizeOf(sum(large, (id) => assets[id].byteSize))),
+    row('Large files', large.length, sizeOf(sum(large, (id) => assets.get(id).byteSize))),
     row('Skipped', skipped.length),
     ...skipped.slice(0, SKIPPED_SHOWN).map(({ id, cause }) => `  ${id}: ${CAUSES[cause] ?? cause}`),
     ...(unshown > 0 ? [`  and ${unshown} more`] : []),
