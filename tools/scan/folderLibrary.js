@@ -49,7 +49,8 @@ export function createFolderLibrary({ folder, entries, isDescribed, readsVideo, 
     return {
       ...{ id, mediaType, width, height, durationSec, createdAt, modifiedAt, isFavorite: false },
       ...pathEvidence(`${path.basename(folder)}/${id}`, mediaType),
-      ...described,
+      ...(file.holdsMore && { richness: 'live' }),
+      ...(isDescribed && { isScreenshotByFolder: false, ...described }),
     };
   }
 

@@ -5,6 +5,7 @@ import { jsonOf, printable, summaryOf } from './report.js';
 import { scanFolder } from './scanFolder.js';
 
 const USAGE = 'Usage: npm run scan -- FOLDER [--json]';
+const PHASES = { reading: 'Reading', hashing: 'Hashing', comparing: 'Comparing' };
 const OPTIONS = { json: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
 
 function readArguments() {
@@ -15,32 +16,29 @@ function readArguments() {
   return { ...values, folder: positionals[0] };
 }
 
-/** A terminal gets one line that updates. A log gets a line for each quarter. */
-function createProgress(stream) {
-  const steps = stream.isTTY ? 100 : 4;
-  let shown = 0;
-  return ({ processed, total }) => {
-    const step = Math.floor((processed / total) * steps);
-    if (!(step > shown)) return;
-    shown = step;
-    stream.write(`Scanning ${processed} of ${total}${stream.isTTY && step < steps ? '\r' : '\n'}`);
-  };
+/** A terminal gets one line that updates. A log gets a line as each phase ends. */
+function showProgress({ phase, processed, total }) {
+  const { stderr } = process;
+  const line = `${PHASES[phase]} ${processed} of ${total}`;
+  if (processed === total) stderr.write(`${line}\n`);
+  else if (stderr.isTTY) stderr.write(`${line}\r`);
 }
 
 async function main() {
   const { folder, json, help } = readArguments();
   if (help) return console.log(USAGE);
 
-  const showProgress = createProgress(process.stderr);
-  let total = 0;
   // npm runs a script in the project's root, and keeps the caller's folder in INIT_CWD.
-  const results = await scanFolder(path.resolve(process.env.INIT_CWD ?? '', folder), (progress) => {
-    total = progress.total;
-    if (!json) showProgress(progress);
-  });
+  const target = path.resolve(process.env.INIT_CWD ?? '', folder);
+  const results = await scanFolder(target, json ? undefined : showProgress);
   for (const note of results.notes) console.error(printable(note));
-  console.log(json ? jsonOf(results) : summaryOf(results, total));
+  console.log(json ? jsonOf(results) : summaryOf(results));
 }
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error) => {
+  if (error.code !== 'EPIPE') throw error;
+});
 
 try {
   await main();

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { MAX_PICTURE_PIXELS, PICTURE_JPEG_QUALITY } from '../../src/constants.js';
 import { failure } from '../../src/failure.js';
-import { exifEvidence } from '../../src/library/evidence.js';
+import { exifEvidence, isMotionPhoto } from '../../src/library/evidence.js';
 import { capturedAt, isRaw } from '../../src/library/folderFiles.js';
 import { pictureSize } from '../../src/pixels/pictureSize.js';
 import { readTags } from './exif.js';
@@ -25,6 +25,8 @@ export async function probePhoto(path) {
     ...header.autoOrient,
     ...exifEvidence(tags),
     createdAt: capturedAt(tags),
+    // Only the first frame or page is compared, so the rest counts as a Live Photo's clip does.
+    holdsMore: isMotionPhoto(header.xmp?.toString()) || (header.pages > 1 && !isHeic),
     heic: isHeic ? { profile: header.icc } : null,
   };
 }

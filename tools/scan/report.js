@@ -43,7 +43,7 @@ function categoryRow(groups, [category, name]) {
 export const jsonOf = ({ headline, groups, large, skipped }) =>
   printable(JSON.stringify({ headline, groups, large, skipped: skipped.map(({ id }) => id) }));
 
-export function summaryOf({ headline, groups, assets, large, skipped }, total) {
+export function summaryOf({ headline, groups, assets, large, skipped, total }) {
   const unshown = skipped.length - SKIPPED_SHOWN;
   return [
     row('Scanned', total),

@@ -42,10 +42,7 @@ export async function scanFolder(folder, onProgress) {
     folder: await realpath(folder),
     ...{ entries, isDescribed, readsVideo, concurrency },
   });
-  const downscaler = {
-    photo: downscalePhoto,
-    frames: readsVideo ? downscaleFrames : async () => null,
-  };
+  const downscaler = { photo: downscalePhoto, frames: downscaleFrames };
   const pixels = createPixels({ Skia: await loadSkia(), downscaler });
   const storage = createMemoryStorage();
   const clock = { now: () => now };

@@ -29,7 +29,9 @@ export async function probeVideo(path) {
   if (!stream) throw failure('unreadable');
   const isSideways = stream.side_data_list?.some(({ rotation }) => Math.abs(rotation % 180) === 90);
   const tags = format.tags ?? {};
+  const [frames, seconds] = stream.avg_frame_rate.split('/');
   return {
+    frameSec: Number(frames) ? seconds / frames : 0,
     width: isSideways ? stream.height : stream.width,
     height: isSideways ? stream.width : stream.height,
     durationSec: Number(stream.duration ?? format.duration) || null,
@@ -46,5 +48,9 @@ async function downscaleFrame(path, timeSec) {
   return downscale(frame, await sharp(frame).metadata());
 }
 
-export const downscaleFrames = (file, timesSec) =>
-  Promise.all(timesSec.map((timeSec) => downscaleFrame(file.path, timeSec)));
+/** A video of unknown length, as all are without ffmpeg, has no middle. Only its bytes are compared. */
+export async function downscaleFrames({ path, durationSec, frameSec }, timesSec) {
+  if (!durationSec) return null;
+  // ffmpeg gives the first frame after a time. A player shows the one before, and a short clip may have no other.
+  return Promise.all(timesSec.map((time) => downscaleFrame(path, Math.max(0, time - frameSec))));
+}

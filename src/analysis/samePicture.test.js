@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+import { drawnOn, pictureOf } from '../../test/support/pictures.js';
+import {
+  blurred,
+  captioned,
+  chatCopy,
+  edited,
+  page,
+  receipt,
+  retake,
+  scene,
+} from '../../tools/pictures/picturesApi.js';
+import { isSamePicture } from './analysisApi.js';
+
+const isCopyOf = async (copy, original) =>
+  isSamePicture(await pictureOf(copy), await pictureOf(original));
+
+let lake;
+beforeAll(async () => (lake = await scene('lake')));
+
+test('a chat copy is the same picture at any usual size, quality and resampler', async () => {
+  const sending = fc.record({
+    side: fc.integer({ min: 480, max: 1000 }),
+    quality: fc.integer({ min: 50, max: 85 }),
+    kernel: fc.constantFrom('linear', 'cubic', 'lanczos3'),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.nat(), sending, async (seed, options) => {
+      const original = await scene(seed, { width: 1100, height: 733 });
+      expect(await isCopyOf(chatCopy(original, options), original)).toBe(true);
+    }),
+    { numRuns: 12 },
+  );
+});
+
+test.each([
+  ['forwarded twice', async () => chatCopy(await chatCopy(lake), { quality: 60 })],
+  [
+    'stretched to a multiple of 16',
+    () => edited(lake, (image) => image.resize(880, 656, { fit: 'fill' })),
+  ],
+])('a copy that was %s is the same picture', async (_, send) => {
+  expect(await isCopyOf(send(), lake)).toBe(true);
+});
+
+test.each([
+  ['a receipt', () => receipt(1)],
+  ['a page', () => page(1)],
+])('a chat copy of %s is the same picture', async (_, draw) => {
+  expect(await isCopyOf(chatCopy(await draw()), draw())).toBe(true);
+});
+
+const filtered = (edit) => () => edited(lake, edit);
+
+test.each([
+  ['a caption', () => captioned(lake)],
+  ['a small sticker', () => drawnOn(lake, '<circle cx="700" cy="500" r="10" fill="#fc0"/>')],
+  ['a pen stroke', () => drawnOn(lake, '<path d="M300 100l40 9" stroke="#222" stroke-width="3"/>')],
+  ['no colour', filtered((image) => image.greyscale())],
+  ['a warm filter', filtered((image) => image.linear([1.04, 1, 0.95], [0, 0, 0]))],
+  ['more saturation', filtered((image) => image.modulate({ saturation: 1.2 }))],
+  ['more contrast', filtered((image) => image.linear(1.1, -12))],
+  ['a 1% crop', filtered((image) => image.extract({ left: 5, top: 4, width: 1014, height: 760 }))],
+  ['a mirror image', filtered((image) => image.flop())],
+  ['a blur', () => blurred(lake, 1.2)],
+  ['another moment', () => retake(lake, 1)],
+])('%s makes it a different picture, even through a chat', async (_, edit) => {
+  expect(await isCopyOf(chatCopy(await edit()), lake)).toBe(false);
+});
+
+test.each([
+  ['other items', () => receipt(2, { total: 1234 })],
+  ['another total', () => receipt(1, { total: 8765 })],
+  ['one other digit', () => receipt(1, { total: 1284 })],
+])("the same shop's receipt with %s is a different picture", async (_, draw) => {
+  expect(await isCopyOf(chatCopy(await draw()), receipt(1, { total: 1234 }))).toBe(false);
+});
+
+test('a thumbnail shows too little to be called the same picture', async () => {
+  expect(await isCopyOf(chatCopy(lake, { side: 40, quality: 95 }), lake)).toBe(false);
+});

@@ -1,0 +1,211 @@
+import { readdir, stat, symlink, truncate } from 'node:fs/promises';
+import path from 'node:path';
+import { folderOf, runScan, scanOf } from '../../test/support/folder.js';
+import {
+  blurred,
+  chatCopy,
+  flat,
+  retake,
+  scene,
+  screenshot,
+  withCamera,
+} from '../pictures/picturesApi.js';
+
+const NOON = Date.parse('2026-03-01T12:00:00Z');
+
+let photo;
+beforeAll(async () => (photo = await withCamera(await scene('lake'), NOON)));
+
+const shot = async (take, time) => withCamera(await retake(await scene('hill'), take), time);
+
+describe('a plain folder', () => {
+  let folder;
+  beforeAll(async () => {
+    folder = await folderOf({
+      'a.jpg': photo,
+      'trip/day 1/B.JPG': photo,
+      'c.jpg': withCamera(await scene('valley')),
+      'IMG-20260301-WA0001.jpg': chatCopy(await scene('valley')),
+      // The same second: only the sub-seconds tell that these are two shots.
+      'sharp.jpg': shot(1, NOON + 9e6 + 100),
+      'soft.jpg': withCamera(
+        await blurred(await retake(await scene('hill'), 2), 0.8),
+        NOON + 9e6 + 600,
+      ),
+      'shaken.jpg': blurred(await scene('meadow')),
+      'broken.jpg': 'not a picture',
+      'notes.txt': 'not media',
+      '._a.jpg': photo,
+      '.thumbnails/a.jpg': photo,
+    });
+  });
+
+  test('gives its groups, headline and skipped files as one JSON object', async () => {
+    const { proposed, skipped, headline, groups, stderr } = await scanOf(folder);
+    expect(proposed).toEqual({
+      identical: ['trip/day 1/B.JPG'],
+      resaved: ['IMG-20260301-WA0001.jpg'],
+      similar: ['soft.jpg'],
+      blurry: ['shaken.jpg'],
+    });
+    const bytes = groups.reduce((sum, group) => sum + group.proposedBytes, 0);
+    expect(headline).toEqual({ count: 4, bytes });
+    expect(skipped).toEqual(['broken.jpg']);
+    expect(stderr).toBe('');
+  });
+
+  test('shows progress and a summary, and is left as it was', async () => {
+    const stateOf = async () => {
+      const names = await readdir(folder, { recursive: true });
+      return Promise.all(
+        names.map(async (name) => [name, (await stat(path.join(folder, name))).mtimeMs]),
+      );
+    };
+    const before = await stateOf();
+    const { stdout, stderr } = await runScan([path.basename(folder)], {
+      INIT_CWD: path.dirname(folder),
+    });
+    expect(stderr).toContain('Reading 8 of 8');
+    expect(stdout).toMatch(/^Proposed +4 /m);
+    expect(stdout).toContain('broken.jpg: not readable');
+    expect(await stateOf()).toEqual(before);
+  });
+});
+
+test('names and EXIF tell edits and screenshots, as on Android', async () => {
+  const { proposed, groups } = await scanOf(
+    await folderOf({
+      'a.jpg': photo,
+      'b-edited.jpg': photo,
+      'Screenshot_20200101.jpg': withCamera(await screenshot(1), Date.parse('2020-01-01')),
+      'Screenshot_undated 1.jpg': screenshot(2),
+    }),
+  );
+  expect(proposed).toEqual({ identical: ['a.jpg'], screenshot: ['Screenshot_20200101.jpg'] });
+  expect(groups[0].keeperId).toBe('b-edited.jpg');
+});
+
+test('a link is not a copy of its target, and a loop of links ends', async () => {
+  const folder = await folderOf({ 'sub/a.jpg': photo });
+  await symlink('sub/a.jpg', path.join(folder, 'link.jpg'));
+  await symlink('..', path.join(folder, 'sub/up'));
+  expect(await scanOf(folder)).toMatchObject({ groups: [], skipped: [] });
+});
+
+test.each([
+  ['RAW file', 'Z.DNG'],
+  ['Live Photo clip', 'Z.MOV'],
+])('a still with a %s beside it is kept over its plain twin', async (_, companion) => {
+  const folder = await folderOf({
+    'a.jpg': photo,
+    'z.jpg': photo,
+    [companion]: 'more of the shot',
+  });
+  expect(await scanOf(folder)).toMatchObject({ proposed: { identical: ['a.jpg'] }, skipped: [] });
+});
+
+test("a file's name cannot act on the terminal", async () => {
+  const name = '\x1b[2J\x9b\u202e\n.jpg';
+  const folder = await folderOf({ [name]: '' });
+  for (const args of [[folder], [folder, '--json']]) {
+    const { stdout } = await runScan(args);
+    for (const character of '\x1b\x9b\u202e') expect(stdout).not.toContain(character);
+  }
+  expect((await scanOf(folder)).skipped).toEqual([name]);
+});
+
+test('an empty folder has nothing to propose', async () => {
+  expect((await scanOf(await folderOf({}))).headline).toEqual({ count: 0, bytes: 0 });
+});
+
+describe('with library.json', () => {
+  test('only its files are scanned, with its flags and its clock', async () => {
+    const assets = [
+      { file: 'a-edited.jpg', createdAt: null },
+      { file: 'b.jpg' },
+      { file: './b.jpg', isFavorite: true },
+      { file: 'old.jpg', createdAt: '2020-01-01T00:00:00Z', isScreenshot: true },
+      { file: 'new.jpg', createdAt: '2020-05-01T00:00:00+02:00', isScreenshot: true },
+      { file: 'gone.jpg' },
+      { file: 'link.jpg' },
+    ];
+    const folder = await folderOf({
+      ...{ 'a-edited.jpg': photo, 'b.jpg': photo, 'unlisted.jpg': photo },
+      ...{ 'old.jpg': screenshot(1), 'new.jpg': screenshot(2) },
+      'library.json': `\ufeff${JSON.stringify({ now: '2020-06-01T00:00:00Z', assets })}`,
+    });
+    await symlink('b.jpg', path.join(folder, 'link.jpg'));
+    const { proposed, skipped } = await scanOf(folder);
+    expect(proposed).toEqual({ identical: ['a-edited.jpg'], screenshot: ['old.jpg'] });
+    expect(skipped).toEqual(['gone.jpg', 'link.jpg']);
+  });
+
+  test('a long answer arrives whole through a pipe', async () => {
+    const assets = Array.from({ length: 3000 }, (_, i) => ({ file: `${'x'.repeat(100)}${i}.jpg` }));
+    const { skipped } = await scanOf(await folderOf({ 'library.json': { assets } }));
+    expect(skipped).toHaveLength(3000);
+  });
+
+  test.each([
+    ['{\n"assets": [\n', 'cannot be read'],
+    [[], 'its top level'],
+    [{ assets: [{ file: 'a.jpg', createdAt: 'yesterday' }] }, 'assets[0].createdAt'],
+    [{ assets: [{ file: 'a.jpg', isFavorite: 'yes' }] }, 'assets[0].isFavorite'],
+    [{ assets: [{ file: 'a.jpg', isFavourite: true }] }, 'isFavourite'],
+    [{ assets: [{ file: 'sub/../../a.jpg' }] }, 'inside the folder'],
+    [{ assets: [{ file: '/a.jpg' }] }, 'inside the folder'],
+  ])('%j gets one line that names the fault', async (content, words) => {
+    const result = await runScan([await folderOf({ 'library.json': content }), '--json']);
+    expect(result).toEqual({
+      exitCode: 1,
+      stdout: '',
+      stderr: expect.stringMatching(/^library\.json .*\n$/),
+    });
+    expect(result.stderr).toContain(words);
+  });
+});
+
+test.each([
+  [[], /^Usage: .*\n$/],
+  [['one', 'two'], /^Usage: .*\n$/],
+  [['.', '--jsno'], /^Unknown option "jsno".*\n$/],
+  [['no such folder'], /^.*no such folder does not exist\n$/],
+  [['package.json'], /^.*package.json is not a folder\n$/],
+])('the arguments %j get one line and a failing exit', async (args, line) => {
+  const result = await runScan(args, { INIT_CWD: process.cwd() });
+  expect(result).toEqual({ exitCode: 1, stdout: '', stderr: expect.stringMatching(line) });
+});
+
+describe('files that are too much or too little', () => {
+  test('a photo that ends early is skipped, and never kept in place of a whole one', async () => {
+    const folder = await folderOf({
+      'cut.jpg': photo.subarray(0, -5000),
+      'copy.jpg': chatCopy(photo),
+    });
+    expect(await scanOf(folder)).toMatchObject({ groups: [], skipped: ['cut.jpg'] });
+  });
+
+  test('a picture past the pixel limit is skipped by its header, with its cause', async () => {
+    const huge = Buffer.from(await flat('#888'));
+    const frameHeader = huge.indexOf('ffc0', 0, 'hex');
+    for (const offset of [5, 7]) huge.writeUInt16BE(30_000, frameHeader + offset);
+    const { stdout } = await runScan([await folderOf({ 'huge.jpg': huge })]);
+    expect(stdout).toContain('huge.jpg: too many pixels');
+  });
+
+  test('without ffmpeg it says so, and videos are compared by their bytes and listed by size', async () => {
+    const folder = await folderOf({
+      'a.mp4': 'one',
+      'b.mp4': 'one',
+      'c.mp4': 'two',
+      'long.mp4': 'x',
+    });
+    await truncate(path.join(folder, 'long.mp4'), 4e9);
+    const { proposed, large, stderr } = await scanOf(folder, { PATH: folder });
+    expect({ proposed, large }).toEqual({
+      proposed: { identical: ['b.mp4'] },
+      large: ['long.mp4'],
+    });
+    expect(stderr).toMatch(/ffmpeg is not installed/);
+  });
+});

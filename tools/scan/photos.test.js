@@ -1,0 +1,70 @@
+import sharp from 'sharp';
+import { heic, testWithHevc } from '../../test/support/clips.js';
+import { folderOf, scanOf } from '../../test/support/folder.js';
+import { chatCopy, scene } from '../pictures/picturesApi.js';
+
+const FORMS = {
+  'sideways.jpg': (image) =>
+    image.rotate(270).withMetadata({ orientation: 6 }).jpeg({ quality: 95 }),
+  'mirrored.jpg': (image) => image.flop().withMetadata({ orientation: 2 }).jpeg({ quality: 95 }),
+  'progressive.JPEG': (image) => image.jpeg({ progressive: true, quality: 95 }),
+  'alpha.png': (image) => image.ensureAlpha().png(),
+  '16-bit.png': (image) => image.toColourspace('rgb16').png({ compressionLevel: 1 }),
+  'wide gamut.jpg': (image) => image.withIccProfile('p3').jpeg({ quality: 95 }),
+  'wide gamut 16-bit.png': (image) =>
+    image.toColourspace('rgb16').withIccProfile('p3').png({ compressionLevel: 1 }),
+  'web.webp': (image) => image.webp({ quality: 95 }),
+  'scan.tiff': (image) => image.tiff({ compression: 'lzw' }),
+  'really a png.jpg': (image) => image.png(),
+  "-ü 'odd' [1] %d #?.jpg": (image) => image.jpeg({ quality: 95 }),
+};
+
+test('a photo in any ordinary form is the keeper of its plain chat copy', async () => {
+  const files = {};
+  for (const [name, encode] of Object.entries(FORMS)) {
+    const bytes = await scene(name);
+    files[name] = encode(sharp(bytes)).toBuffer();
+    files[`${name} copy.jpg`] = chatCopy(bytes);
+  }
+  // Print inks cannot show every colour, so this copy is made from the converted file.
+  files['cmyk.jpg'] = await sharp(await scene('cmyk'))
+    .withIccProfile('cmyk')
+    .toColourspace('cmyk')
+    .jpeg({ quality: 95 })
+    .toBuffer();
+  files['cmyk.jpg copy.jpg'] = chatCopy(files['cmyk.jpg']);
+
+  const { groups, skipped } = await scanOf(await folderOf(files));
+  const found = Object.fromEntries(groups.map((group) => [group.keeperId, group.proposedIds]));
+  const names = [...Object.keys(FORMS), 'cmyk.jpg'];
+  expect(found).toEqual(Object.fromEntries(names.map((name) => [name, [`${name} copy.jpg`]])));
+  expect(skipped).toEqual([]);
+});
+
+test('an animation is never proposed in favour of a still of its first frame', async () => {
+  const frames = await Promise.all(
+    [1, 2].map(async (seed) => chatCopy(await scene(seed), { quality: 90 })),
+  );
+  const animation = sharp(frames, { join: { animated: true } }).webp({ quality: 90, effort: 0 });
+  const folder = await folderOf({ 'still.jpg': scene(1), 'moving.webp': animation.toBuffer() });
+  expect(await scanOf(folder)).toMatchObject({ groups: [], skipped: [] });
+});
+
+testWithHevc(
+  'a wide-gamut HEIC is the keeper of its chat copy, and a damaged one is skipped',
+  async () => {
+    const bytes = await scene('harbour');
+    const photo = await heic(
+      await sharp(bytes).withIccProfile('p3').jpeg({ quality: 98 }).toBuffer(),
+    );
+    const folder = await folderOf({
+      'a.HEIC': photo,
+      'copy.jpg': chatCopy(bytes),
+      'cut.heic': photo.subarray(0, -2000),
+    });
+    expect(await scanOf(folder)).toMatchObject({
+      proposed: { resaved: ['copy.jpg'] },
+      skipped: ['cut.heic'],
+    });
+  },
+);
