@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   ACCEPT_ALL_CATEGORIES,
@@ -12,7 +12,7 @@ import {
 import { countOf, formatNumber } from './format.js';
 import { AfterResults } from './parts/AfterResults.jsx';
 import { Button } from './parts/Button.jsx';
-import { Message } from './parts/Message.jsx';
+import { MessageBody } from './parts/Message.jsx';
 import { Screen } from './parts/Screen.jsx';
 import { GroupView } from './review/GroupView.jsx';
 import { useShownGroup } from './review/useShownGroup.js';
@@ -74,9 +74,9 @@ function NoGroup({ category, total, navigation }) {
   const isScanning = useSelector(selectScanStatus) === 'running';
   if (isLocked) {
     return (
-      <Message title="This category is locked">
+      <MessageBody title="This category is locked">
         <Button title="Unlock" onPress={() => navigation.replace('Unlock')} />
-      </Message>
+      </MessageBody>
     );
   }
   const detail =
@@ -84,7 +84,7 @@ function NoGroup({ category, total, navigation }) {
       ? 'There is nothing to propose here.'
       : 'Nothing is deleted until you confirm it under Review deletions.';
   return (
-    <Message
+    <MessageBody
       title="All groups reviewed."
       text={isScanning ? 'The scan is still running, and may find more.' : detail}
     />
@@ -125,17 +125,19 @@ export function GroupReview({ navigation, route }) {
       toast={toast}
     >
       <AfterResults>
-        <Position review={review} onConfirm={() => navigation.navigate('Confirm')} />
-        {group ? (
-          <GroupView
-            key={review.face}
-            group={group}
-            canSwipe={review.isSettled}
-            onSwipe={(direction) => choose[direction]()}
-          />
-        ) : (
-          <NoGroup category={category} total={review.total} navigation={navigation} />
-        )}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+          <Position review={review} onConfirm={() => navigation.navigate('Confirm')} />
+          {group ? (
+            <GroupView
+              key={review.face}
+              group={group}
+              canSwipe={review.isSettled}
+              onSwipe={(direction) => choose[direction]()}
+            />
+          ) : (
+            <NoGroup category={category} total={review.total} navigation={navigation} />
+          )}
+        </ScrollView>
       </AfterResults>
     </Screen>
   );

@@ -86,7 +86,7 @@ const Results = ({ summary: { headline, categories, large, skipped }, navigation
     <View style={styles.section}>
       {skipped.count > 0 && (
         <Text style={styles.explanation}>
-          {countOf(skipped.count, 'item')} skipped: {tally(skipped.causes, SKIP_CAUSES).join('; ')}.
+          {countOf(skipped.count, 'item')} skipped: {tally(skipped.causes, SKIP_CAUSES)}.
         </Text>
       )}
       <Text style={styles.explanation}>Favourites and edited photos are never proposed.</Text>

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { FlatList, Text, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { PREVIEW_SIDE } from '../constants.js';
-import { pickManually, protectionOf, selectGroup, selectMayPick } from '../state/stateApi.js';
+import {
+  faceOf,
+  pickManually,
+  protectionOf,
+  selectGroup,
+  selectMayPick,
+} from '../state/stateApi.js';
 import { countOf, formatBytes } from './format.js';
 import { Button } from './parts/Button.jsx';
 import { Checkbox, Tick } from './parts/Checkbox.jsx';
@@ -13,7 +19,6 @@ import { useAsset } from './parts/useAsset.js';
 import { useSelection } from './parts/useSelection.js';
 import { Warning } from './parts/Warning.jsx';
 import { WINDOWED } from './parts/windowed.js';
-import { faceOf } from './review/faceOf.js';
 import { styles } from './styles.js';
 import { PROTECTIONS } from './wording.js';
 
@@ -43,7 +48,8 @@ function Cell({ id, isKeeper, isChecked, onToggle }) {
 function Picker({ group, navigation }) {
   const dispatch = useDispatch();
   const [picked, toggle] = useSelection(group.proposedIds);
-  const maySave = useSelector((state) => selectMayPick(state, group, picked));
+  // Not a subscription, which would walk the whole group again at each tick of a scan.
+  const maySave = selectMayPick(useStore().getState(), group, picked);
 
   function save() {
     if (dispatch(pickManually(group, picked))) navigation.goBack();

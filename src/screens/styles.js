@@ -17,11 +17,13 @@ export const colors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
-export const space = { tight: 4, small: 8, medium: 12, large: 16, wide: 24 };
+const space = { tight: 4, small: 8, medium: 12, large: 16, wide: 24 };
 
-export const TOUCH_SIZE = 44;
-export const THUMBNAIL_SIZE = 64;
+// The band, tabs and buttons do not scroll, so at the largest text sizes they would leave no page.
+export const MAX_TEXT_SCALE = { band: 1.4, button: 2 };
 
+const TOUCH_SIZE = 44;
+const THUMBNAIL_SIZE = 64;
 const RADIUS = 4;
 const CENTRED = { alignItems: 'center', justifyContent: 'center' };
 const COVER = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };

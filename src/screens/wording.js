@@ -37,7 +37,7 @@ export const REASONS = {
 export const PROTECTIONS = { favorite: 'Favourite', edited: 'Edited' };
 
 export const SCAN_PHASES = {
-  listing: 'Checking your library…',
+  listing: 'Listing photos and videos…',
   reading: 'Scanning',
   hashing: 'Finding identical files',
   comparing: 'Comparing look-alikes',
@@ -78,9 +78,9 @@ const SPARE_REASONS = {
   gone: 'already gone',
   protected: 'now a favourite or edited',
   changed: 'changed since you chose',
-  keeperGone: 'whose kept copy is gone',
-  keeperChanged: 'whose kept copy has changed',
-  keeperPending: 'whose kept copy was on the list too',
+  keeperGone: 'the copy you kept is gone',
+  keeperChanged: 'the copy you kept has changed',
+  keeperPending: 'the copy you kept was on the list too',
 };
 
 const DELETION_FAILURES = {
@@ -90,12 +90,15 @@ const DELETION_FAILURES = {
   unpatched: 'This build of the app cannot delete safely. Install a complete build.',
 };
 
-/** One phrase for each kind in `counts`, such as "2 stored only in the cloud". */
-export const tally = (counts, words) =>
-  Object.entries(counts).map(([kind, count]) => `${formatNumber(count)} ${words[kind]}`);
+/** The kinds in `counts` as words, each with its count when there are several. */
+export function tally(counts, words) {
+  const entries = Object.entries(counts);
+  if (entries.length === 1) return words[entries[0][0]];
+  return entries.map(([kind, count]) => `${words[kind]} (${formatNumber(count)})`).join('; ');
+}
 
 const describeSpared = ({ count, reasons }) =>
-  `${countOf(count, 'item')} taken off the list: ${tally(reasons, SPARE_REASONS).join(', ')}.`;
+  `${countOf(count, 'item')} taken off the list: ${tally(reasons, SPARE_REASONS)}.`;
 
 export function describeNotice(notice) {
   if (notice.kind === 'spared') return describeSpared(notice);

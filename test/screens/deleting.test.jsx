@@ -73,9 +73,7 @@ describe('Confirm', () => {
     phone.library.put([{ id: 'lake-2', isFavorite: true }]);
     await tap(/^Delete \d/);
     await screen.findByText('1 item moved to Recently Deleted');
-    expect(
-      screen.getByText('1 item taken off the list: 1 now a favourite or edited.'),
-    ).toBeVisible();
+    expect(screen.getByText('1 item taken off the list: now a favourite or edited.')).toBeVisible();
     expect(await libraryIds(phone)).toEqual(['lake-0', 'lake-2']);
   });
 

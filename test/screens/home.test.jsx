@@ -89,6 +89,23 @@ describe('the scan', () => {
     expect(headline()).toHaveTextContent(/^6 items /);
   });
 
+  test('renders only the progress bar as items are read', async () => {
+    const phone = await scanned({ items: copies('lake', 2) });
+    phone.library.put(await crowd(6, (index) => ({ ...oldScreenshot, byteSize: 100 + index })));
+    const releaseLast = holdBack(phone.library, 'open', 5);
+    const releaseFirst = holdBack(phone.library, 'open');
+    await leaveAndReturn();
+    await screen.findByText('2 of 8');
+    const { props } = headline();
+
+    await releaseFirst();
+    await screen.findByText('7 of 8');
+    expect(headline().props).toBe(props);
+    await releaseLast();
+    await untilScanned();
+    expect(headline()).toHaveTextContent(/^7 items /);
+  });
+
   test('counts skipped items by cause', async () => {
     const items = [
       still('far', { isCloudOnly: true }),
@@ -96,8 +113,8 @@ describe('the scan', () => {
     ];
     await scanned({ items });
     const note = screen.getByText(/^2 items skipped/);
-    expect(note).toHaveTextContent(/1 stored only in the cloud/);
-    expect(note).toHaveTextContent(/1 damaged/);
+    expect(note).toHaveTextContent(/stored only in the cloud \(1\)/);
+    expect(note).toHaveTextContent(/cannot be read \(1\)/);
   });
 
   test('says that it failed, and can be tried again', async () => {
@@ -157,6 +174,26 @@ describe('Unlock', () => {
     await screen.findByText('Store unavailable, try again.');
     await tap('Back');
     expect(button(/^Blurry shots.*locked$/)).toBeVisible();
+  });
+
+  test('once a purchase is gone, its category cannot be reached by Undo or deleted from', async () => {
+    const phone = await scanned({ items: [blurry('dusk')], isPaid: true });
+    await tap(/^Blurry shots/);
+    await swipe('left');
+    await tap('Back');
+    phone.testStore.restore = async () => ({ pro: false });
+    await tap('Settings', 'tab');
+    await tap('Restore purchase');
+    await screen.findByText('No earlier purchase was found.');
+    await tap('Home', 'tab');
+
+    await tap(/^Identical copies/);
+    await tap('Review deletions');
+    expect(screen.getByText('Nothing is pending')).toBeVisible();
+    await tap('Back');
+    await tap('Undo');
+    expect(screen.getByText('This category is locked')).toBeVisible();
+    expect(screen.queryByTestId('main-picture')).toBeNull();
   });
 
   test('offers nothing to buy until the store gives a price', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { State } from 'react-native-gesture-handler';
+import { failure } from '../../src/failure.js';
 import {
   button,
   drag,
@@ -68,6 +69,28 @@ describe('Group Review', () => {
     expect(screen.getByText('Favourite, so always kept')).toBeVisible();
     await tap(/^Favourite: /);
     await expectMain('hill-0');
+  });
+
+  test('every picture is released when it leaves the screen, and one that fails says so', async () => {
+    const phone = await scanned({ items: twoGroups() });
+    const { thumbnail } = phone.library;
+    const held = new Set();
+    phone.library.thumbnail = async (asset) => {
+      if (asset.id === 'small-0') throw failure('cloudOnly');
+      const picture = {
+        ...(await thumbnail(asset)),
+        id: asset.id,
+        release: () => held.delete(picture),
+      };
+      held.add(picture);
+      return picture;
+    };
+    await tap(/^Identical copies/);
+    await swipe('right');
+    await screen.findByText('This item could not be shown.');
+    expect([...held].map(({ id }) => id)).toEqual(['small-1']);
+    await tap('Back');
+    await waitFor(() => expect(held.size).toBe(0));
   });
 
   test('a video in a group can be played', async () => {

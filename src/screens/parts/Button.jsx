@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { colors, styles } from '../styles.js';
+import { colors, MAX_TEXT_SCALE, styles } from '../styles.js';
 import { Touchable } from './Touchable.jsx';
 
 const CLEAR = 'transparent';
@@ -24,7 +24,9 @@ export function Button({ title, onPress, look = 'primary', disabled, isWaiting, 
       style={[styles.button, box, disabled && styles.disabled, style]}
       {...props}
     >
-      <Text style={[styles.buttonLabel, { color }]}>{title}</Text>
+      <Text maxFontSizeMultiplier={MAX_TEXT_SCALE.button} style={[styles.buttonLabel, { color }]}>
+        {title}
+      </Text>
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectTrouble } from '../../state/stateApi.js';
-import { colors, styles } from '../styles.js';
+import { colors, MAX_TEXT_SCALE, styles } from '../styles.js';
 import { TROUBLES } from '../wording.js';
 import { Icon } from './Icon.jsx';
 import { Tabs } from './Tabs.jsx';
@@ -36,7 +36,11 @@ export function Screen({ title, onBack, action, footer, toast, hasTabs, children
             </Touchable>
           )}
         </View>
-        <Text role="heading" style={[styles.heading, styles.bandTitle]}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.band}
+          style={[styles.heading, styles.bandTitle]}
+        >
           {title}
         </Text>
         <View style={styles.bandSide}>{action}</View>

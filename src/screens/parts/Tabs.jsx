@@ -2,7 +2,7 @@ import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Text, View } from 'react-native';
-import { colors, styles } from '../styles.js';
+import { colors, MAX_TEXT_SCALE, styles } from '../styles.js';
 import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
 
@@ -26,7 +26,9 @@ export function Tabs() {
             style={styles.tab}
           >
             <Icon icon={icon} size={18} color={color} />
-            <Text style={[styles.tabLabel, { color }]}>{name}</Text>
+            <Text maxFontSizeMultiplier={MAX_TEXT_SCALE.band} style={[styles.tabLabel, { color }]}>
+              {name}
+            </Text>
           </Touchable>
         );
       })}

@@ -1,5 +1,10 @@
+import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { SCAN_CONCURRENCY } from '../../constants.js';
 import { useLibrary } from './services.js';
+
+// Loads wait here, where those of rows that a fast scroll has already passed can be dropped.
+const inTurn = pLimit(SCAN_CONCURRENCY);
 
 const LOADING = { source: null, hasFailed: false };
 
@@ -14,7 +19,7 @@ function useLoaded(key, load) {
 
   useEffect(() => {
     let isShown = true;
-    const loading = start().then(
+    const loading = inTurn(() => (isShown ? start() : null)).then(
       (loaded) => {
         if (isShown) setResult({ key, source: loaded.source, hasFailed: false });
         return loaded;

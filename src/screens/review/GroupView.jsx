@@ -1,7 +1,7 @@
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { PREVIEW_SIDE } from '../../constants.js';
@@ -83,7 +83,7 @@ export function GroupView({ group, canSwipe, onSwipe }) {
   const isComparing = shown.id !== mainId;
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+    <>
       <Swipeable isEnabled={canSwipe} onSwipe={onSwipe}>
         <View aria-hidden={isComparing} style={styles.cover}>
           <Picture asset={main} side={PREVIEW_SIDE} style={styles.cover} />
@@ -108,6 +108,6 @@ export function GroupView({ group, canSwipe, onSwipe }) {
             : 'Swipe left to accept, or right to keep.'}
         </Text>
       </View>
-    </ScrollView>
+    </>
   );
 }

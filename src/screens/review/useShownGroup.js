@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { GROUP_SETTLE_MS } from '../../constants.js';
-import { selectGroup, selectReview } from '../../state/stateApi.js';
-import { faceOf } from './faceOf.js';
+import { faceOf, selectGroup, selectReview } from '../../state/stateApi.js';
 
 /** False for a moment after `face` appears, so that a second tap cannot decide an unseen group. */
 function useIsSettled(face) {

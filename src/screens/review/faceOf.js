@@ -1,1 +1,0 @@
-export const faceOf = (group) => JSON.stringify([group.memberIds, group.proposedIds, group.status]);
