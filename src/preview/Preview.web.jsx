@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { Text, View } from 'react-native';
 import { createBillingService } from '../billing/billingApi.js';
@@ -26,8 +27,10 @@ const NO_PHOTOS = {
   text: 'Open another folder, or reload this page for the sample library.',
 };
 
-// Each library has storage of its own, so a decision about one never reaches another.
+// Each library has storage of its own, and by its id an app of its own,
+// so a decision about one never reaches another.
 const servicesFor = async (libraryOptions) => ({
+  id: nanoid(),
   library: createPreviewLibrary(libraryOptions),
   pixels: await loadingPixels,
   storage: createMemoryStorage(),
@@ -38,15 +41,15 @@ const servicesFor = async (libraryOptions) => ({
 /** The browser's frame around the app: it says what this is, and chooses the library. */
 export function Preview({ children }) {
   const { question, ask } = usePrompt();
-  const [{ name, services, message, isReading }, show] = useState({
+  const [{ name, services, message, isBusy }, show] = useState({
     message: STARTING,
-    isReading: true,
+    isBusy: true,
   });
 
   useEffect(() => {
     servicesFor({ items: readSample(), access: 'undetermined', ask }).then(
       (sample) => show({ name: 'sample library', services: sample }),
-      () => show({ message: NOT_STARTED }),
+      () => show({ message: NOT_STARTED, isBusy: true }),
     );
   }, [ask]);
 
@@ -55,7 +58,7 @@ export function Preview({ children }) {
     if (!files) return;
     const showProgress = (done, total) => {
       const text = `${formatNumber(done)} of ${formatNumber(total)}`;
-      show({ message: { title: 'Reading the folder…', text }, isReading: true });
+      show({ message: { title: 'Reading the folder…', text }, isBusy: true });
     };
     const folder = await readFolder(files, showProgress);
     if (folder.items.length === 0) return show({ message: NO_PHOTOS });
@@ -75,9 +78,11 @@ export function Preview({ children }) {
             </Text>
             <Text style={styles.explanation}>No file is changed or uploaded.</Text>
           </View>
-          <Button title="Open folder" look="link" disabled={isReading} onPress={openFolder} />
+          <Button title="Open folder" look="link" disabled={isBusy} onPress={openFolder} />
         </View>
-        <View style={styles.page}>{services ? children(services) : <Message {...message} />}</View>
+        <View key={services?.id} style={styles.page}>
+          {services ? children(services) : <Message {...message} />}
+        </View>
       </View>
       {question && <Prompt {...question} />}
     </View>

@@ -20,11 +20,15 @@ export const chooseFolder = () =>
 // Hidden files include the "._" twins that macOS leaves beside photos.
 const isListed = (file) => isMedia(file.name) && !file.webkitRelativePath.includes('/.');
 
-const readTags = (file) =>
-  file
-    .arrayBuffer()
-    .then((bytes) => flatTags(ExifReader.load(bytes, { expanded: true })))
-    .catch(() => ({}));
+// Reads only the bytes that hold tags. MPF's embedded previews lie at the far end of a file.
+const TAGS_ONLY = {
+  length: 'auto',
+  expanded: true,
+  includeOffsets: true,
+  excludeTags: { mpf: true },
+};
+
+const readTags = (file) => ExifReader.load(file, TAGS_ONLY).then(flatTags, () => ({}));
 
 async function itemOf(file) {
   const id = file.webkitRelativePath;

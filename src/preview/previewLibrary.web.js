@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-import { SCAN_CONCURRENCY } from '../constants.js';
 import { createMemoryLibrary } from '../library/memoryLibrary.js';
 import { reduceFrames, reducePhoto } from '../pixels/browserMedia.web.js';
 import { countOf } from '../screens/format.js';
@@ -19,7 +17,6 @@ const ACCESS_CHOICES = [
 const returnToApp = () => document.dispatchEvent(new Event('visibilitychange'));
 
 function createThumbnails(itemOf) {
-  const limit = pLimit(SCAN_CONCURRENCY);
   const recent = new Map();
 
   async function draw({ blob, mediaType, durationSec }, side) {
@@ -30,7 +27,7 @@ function createThumbnails(itemOf) {
 
   return async ({ id }, side) => {
     const key = `${side}:${id}`;
-    const drawing = recent.get(key) ?? limit(draw, itemOf(id), side);
+    const drawing = recent.get(key) ?? draw(itemOf(id), side);
     recent.delete(key);
     recent.set(key, drawing);
     if (recent.size > THUMBNAILS_KEPT) recent.delete(recent.keys().next().value);
