@@ -166,12 +166,12 @@ export const WRITING = {
 
 // Any one of these makes a picture a document, which is never Similar.
 export const DOCUMENT = {
-  // Shares of its contrast that are ink, or lie on paper. Scanned receipts are near 0.9 by both.
+  // The share of its contrast that is ink, overall or in the middle, or that lies on paper.
+  // Scanned receipts are near 0.9 by each.
   inkShare: 0.45,
   paperShare: 0.7,
-  // Patches of writing. These find a page or a receipt on a busy table.
+  // Patches of writing. These find a page on a busy table.
   densePatches: 30,
-  printPatches: 16,
 };
 
 // A picture whose cells span fewer grey levels than this is one flat tone, such as a black frame.

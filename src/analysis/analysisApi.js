@@ -8,15 +8,15 @@ export { isSamePicture } from './samePicture.js';
 export { isSameScene } from './sameScene.js';
 
 // Part of the cache's name. Change it whenever a measurement or a verdict could come out differently.
-export const ANALYSIS_VERSION = 'a3';
+export const ANALYSIS_VERSION = 'a4';
 
 /** What is measured of every picture, and cached. */
 export function firstLook(picture) {
-  const { grey } = thumbnailOf(picture);
+  const thumbnail = thumbnailOf(picture);
   const sharpness = Math.round(sharpnessOf(picture) * 10) / 10;
-  const isFlat = Math.max(...grey) - Math.min(...grey) < FLAT_BELOW;
+  const isFlat = Math.max(...thumbnail.grey) - Math.min(...thumbnail.grey) < FLAT_BELOW;
   return {
-    ...hashesOf(grey),
+    ...hashesOf(thumbnail),
     sharpness,
     isSoft: sharpness < BLURRY_BELOW && isSoft(picture),
     isFlat,

@@ -1,13 +1,12 @@
 import { DOCUMENT } from '../constants.js';
-import { inkOf } from './ink.js';
+import { BUSY_DEPTH, DOUBT, inkOf } from './ink.js';
 import { patchesOf } from './patches.js';
 import { remembered } from './planes.js';
 import { pyramidOf } from './pyramid.js';
 import { THUMBNAIL_CELLS, thumbnailOf } from './thumbnail.js';
-import { isDense, isPrint } from './writing.js';
+import { isDense } from './writing.js';
 
 const DARKEST_PAPER = 110;
-const BUSY_DEPTH = 20;
 
 // How far creases and shadows take paper from its usual tone: in levels of colour, and as ratios.
 const TINT = 10;
@@ -44,7 +43,26 @@ function shareOnPaper(picture) {
         onPaper++;
     }
   }
-  return onPaper / (busy + 10);
+  return onPaper / (busy + DOUBT);
+}
+
+/** The share of the contrast in the middle third that is ink on paper. People aim at what they photograph. */
+function inkInMiddle({ columns, rows, spots, highs, lows }) {
+  const middle = [];
+  const [left, top] = [Math.round(columns / 3), Math.round(rows / 3)];
+  for (let row = top; row < rows - top; row++) {
+    for (let column = left; column < columns - left; column++) middle.push(row * columns + column);
+  }
+  const paper = quantile(
+    Float32Array.from(middle, (spot) => highs[spot]),
+    0.5,
+  );
+  if (paper < DARKEST_PAPER) return 0;
+  const busy = middle.filter((spot) => spots[spot] || highs[spot] - lows[spot] >= BUSY_DEPTH);
+  return (
+    busy.filter((spot) => spots[spot] && highs[spot] > DARKEST_GROUND * paper).length /
+    (busy.length + DOUBT)
+  );
 }
 
 /**
@@ -53,11 +71,10 @@ function shareOnPaper(picture) {
  */
 export const isDocument = remembered((picture) => {
   const { large } = pyramidOf(picture);
-  if (inkOf(large).share > DOCUMENT.inkShare || shareOnPaper(picture) > DOCUMENT.paperShare)
-    return true;
-  const patches = patchesOf(large);
   return (
-    patches.filter(isDense).length >= DOCUMENT.densePatches ||
-    patches.filter(isPrint).length >= DOCUMENT.printPatches
+    inkOf(large).share > DOCUMENT.inkShare ||
+    inkInMiddle(inkOf(large)) > DOCUMENT.inkShare ||
+    shareOnPaper(picture) > DOCUMENT.paperShare ||
+    patchesOf(large).filter(isDense).length >= DOCUMENT.densePatches
   );
 });

@@ -1,10 +1,7 @@
 import { THUMBNAIL_CELLS } from './thumbnail.js';
 
 const TERMS = 8;
-const SCENE_TERMS = 21;
-
-// Where a scene term, scaled to unit energy, turns on each of its three bits.
-const SCENE_STEPS = [-0.2, 0, 0.2];
+const SCENE_TERMS = 10;
 
 const COSINES = Float64Array.from({ length: TERMS * THUMBNAIL_CELLS }, (_, i) => {
   const frequency = Math.floor(i / THUMBNAIL_CELLS);
@@ -53,15 +50,45 @@ function perceptualBits(terms) {
   return BIT_ORDER.map((term) => terms[term] > median);
 }
 
-function sceneBits(terms) {
-  // Unweighted, one term (bright above, dark below) would be most of every landscape's hash.
-  const lowest = LOWEST_TERMS.map((term) => terms[term] * radiusOf(term));
-  const energy = Math.hypot(...lowest);
-  return lowest.flatMap((value) => SCENE_STEPS.map((step) => value > step * energy));
+/** `count` bits that turn on one by one as `value` rises past steps centred on zero. */
+const steps = (value, count, step) =>
+  Array.from({ length: count }, (_, i) => value > (i - (count - 1) / 2) * step);
+
+/** A colour's average, and how far the top half stands from the bottom, as shares of `level`. */
+function colourBits(cells, level) {
+  const half = cells.length / 2;
+  let top = 0;
+  let bottom = 0;
+  for (let i = 0; i < half; i++) {
+    top += cells[i];
+    bottom += cells[i + half];
+  }
+  const scale = cells.length * (level + 20);
+  return [...steps((top + bottom) / scale, 6, 0.06), ...steps((top - bottom) / scale, 3, 0.03)];
 }
 
-/** Both 64-bit hashes of a 32 × 32 grey thumbnail, from the lowest terms of its cosine transform. */
+/**
+ * Layout in 40 bits, colour in 18 and brightness in 6. A small change turns few bits, and only the
+ * coarsest layout is used, so a re-take stays near while colour keeps other scenes away.
+ */
+function sceneBits(terms, { grey, redness, blueness }) {
+  // Unweighted, one term (bright above, dark below) would be most of every landscape's layout.
+  const lowest = LOWEST_TERMS.map((term) => terms[term] * radiusOf(term));
+  const energy = Math.hypot(...lowest);
+  const level = terms[0] / grey.length;
+  return [
+    ...lowest.flatMap((value) => steps(value / energy, 4, 0.18)),
+    ...colourBits(redness, level),
+    ...colourBits(blueness, level),
+    ...steps(Math.log(level / 105), 6, 0.2),
+  ];
+}
+
+/** Both 64-bit hashes of a thumbnail, from the lowest terms of its cosine transform. */
 export function hashesOf(thumbnail) {
-  const terms = transformRows(transformRows(thumbnail));
-  return { perceptualHash: hexOf(perceptualBits(terms)), sceneHash: hexOf(sceneBits(terms)) };
+  const terms = transformRows(transformRows(thumbnail.grey));
+  return {
+    perceptualHash: hexOf(perceptualBits(terms)),
+    sceneHash: hexOf(sceneBits(terms, thumbnail)),
+  };
 }

@@ -6,7 +6,12 @@ export const SPOT_SIDE = 4;
 // Grey levels between ink and its ground. Light specks on dark are common in nature, so need more.
 const DARK_INK_DEPTH = 7;
 const LIGHT_INK_DEPTH = 40;
-const BUSY_DEPTH = 16;
+
+// A spot has contrast from this depth on.
+export const BUSY_DEPTH = 16;
+
+// Spots added below the line of every share, so that a few marks in an empty sky are a small one.
+export const DOUBT = 10;
 
 // How far the ground may vary around a spot: a few levels, and a share of the ink's depth.
 const GROUND_LEVELS = 1.5;
@@ -73,5 +78,5 @@ export const inkOf = remembered((plane) => {
       if (depth >= BUSY_DEPTH || spots[spot]) busy++;
     }
   }
-  return { columns, rows, spots, highs, lows, share: Math.max(dark, light) / (busy + 10) };
+  return { columns, rows, spots, highs, lows, share: Math.max(dark, light) / (busy + DOUBT) };
 });

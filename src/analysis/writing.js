@@ -66,7 +66,7 @@ const isOnPaper = ({ ground, unevenness }) =>
   ground >= WRITING.paperLevel && unevenness <= WRITING.paperUnevenness;
 
 // A burnt-out sky behind branches is even too. A photo of paper is exposed for the paper.
-export const isPrint = ({ ink, ground, unevenness }) =>
+const isPrint = ({ ink, ground, unevenness }) =>
   ink >= WRITING.printInk &&
   ground >= WRITING.paperLevel &&
   ground < WRITING.burntOutLevel &&
