@@ -26,15 +26,15 @@ export function formatDuration(seconds) {
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
 
-export const formatMedia = (asset) =>
-  asset.mediaType === 'video' ? `Video ${formatDuration(asset.durationSec ?? 0)}` : 'Photo';
+export function formatMedia({ mediaType, durationSec }) {
+  if (mediaType !== 'video') return 'Photo';
+  return durationSec ? `Video ${formatDuration(durationSec)}` : 'Video';
+}
 
-export const formatMetadata = (asset) =>
-  [
-    formatDate(asset.createdAt),
-    `${asset.width} × ${asset.height}`,
-    formatBytes(asset.byteSize),
-  ].join(' · ');
+export const formatMetadata = ({ createdAt, width, height, byteSize }) =>
+  [formatDate(createdAt), width > 0 && `${width} × ${height}`, formatBytes(byteSize)]
+    .filter(Boolean)
+    .join(' · ');
 
 /** What a screen reader says for an item. */
 export const nameOf = (asset) =>

@@ -1,4 +1,4 @@
-import { formatBytes, formatDate, formatDuration } from './format.js';
+import { formatBytes, formatDuration, formatMetadata } from './format.js';
 
 test.each([
   [0, '0 B'],
@@ -15,6 +15,7 @@ test('a duration that rounds up carries into the minutes', () => {
   expect(formatDuration(119.7)).toBe('2:00');
 });
 
-test('an unknown date is not shown as 1970', () => {
-  expect(formatDate(null)).toBe('Date unknown');
+test('an unknown date and unknown dimensions are not shown as 1970 and 0 × 0', () => {
+  const asset = { createdAt: null, width: 0, height: 0, byteSize: 2000 };
+  expect(formatMetadata(asset)).toBe('Date unknown · 2 kB');
 });

@@ -34,7 +34,7 @@ async function main() {
   });
   await once(server.listen(port, HOST), 'listening');
 
-  console.log('Building the preview. The first time takes about a minute.');
+  console.log('Building the preview. The first time can take a minute.');
   await buildPreview(ROOT, folder);
   serve = sirv(folder, { etag: true, maxAge: 0 });
   console.log(`Open http://${HOST}:${port} in a browser. Ctrl+C stops the preview.`);
