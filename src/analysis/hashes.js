@@ -1,41 +1,47 @@
 import { THUMBNAIL_CELLS } from './thumbnail.js';
 
-const TERMS = 8;
-const SCENE_TERMS = 10;
+/** The cosine transform of a thumbnail's cells at these frequencies, down and across, in levels. */
+function transformAt(frequencies) {
+  const side = THUMBNAIL_CELLS;
+  const cosines = Float64Array.from({ length: frequencies.length * side }, (_, i) => {
+    const frequency = frequencies[Math.floor(i / side)];
+    return Math.cos((Math.PI * frequency * ((i % side) + 0.5)) / side) / side;
+  });
 
-const COSINES = Float64Array.from({ length: TERMS * THUMBNAIL_CELLS }, (_, i) => {
-  const frequency = Math.floor(i / THUMBNAIL_CELLS);
-  return Math.cos((Math.PI * frequency * ((i % THUMBNAIL_CELLS) + 0.5)) / THUMBNAIL_CELLS);
-});
+  // Transforms each row and transposes, so that twice is both directions.
+  function transformRows(values) {
+    const terms = new Float64Array((values.length / side) * frequencies.length);
+    for (let start = 0, term = 0; start < cosines.length; start += side) {
+      for (let i = 0, count = values.length; i < count;) {
+        let sum = 0;
+        for (let k = start, end = i + side; i < end;) sum += values[i++] * cosines[k++];
+        terms[term++] = sum;
+      }
+    }
+    return terms;
+  }
 
-const ALL_TERMS = Array.from({ length: TERMS * TERMS }, (_, term) => term);
-const orderOf = (term) => (term >> 3) + (term & 7);
-const radiusOf = (term) => Math.hypot(term >> 3, term & 7);
-const LOWEST_TERMS = ALL_TERMS.slice(1)
-  .sort((a, b) => radiusOf(a) - radiusOf(b) || a - b)
-  .slice(0, SCENE_TERMS);
+  return (cells) => transformRows(transformRows(cells));
+}
+
+// With the usual lowest eight, one shop's receipts share a hash, and crowd out a true copy.
+const detailTermsOf = transformAt([0, 1, 3, 6, 9, 13, 16, 19]);
+
+// Just above zero, so that the terms which a plain picture lacks are not left to noise.
+const LEAST_TERM = 0.01;
 
 // A symmetric picture zeroes whole rows or columns of terms. Dealing them out along diagonals gives
 // each 16-bit part of the hash, which the search indexes, a share of every row and column.
-const BIT_ORDER = [...ALL_TERMS].sort((a, b) => (orderOf(a) & 3) - (orderOf(b) & 3) || a - b);
+const partOf = (term) => ((term >> 3) + (term & 7)) & 3;
+const BIT_ORDER = Array.from({ length: 64 }, (_, term) => term).sort(
+  (a, b) => partOf(a) - partOf(b) || a - b,
+);
 
-/** Transforms each run of 32 values to its 8 lowest terms, and transposes the result. */
-function transformRows(values) {
-  const rows = values.length / THUMBNAIL_CELLS;
-  const cosines = COSINES;
-  const terms = new Float64Array(rows * TERMS);
-  for (let frequency = 0; frequency < TERMS; frequency++) {
-    for (let row = 0; row < rows; row++) {
-      let sum = 0;
-      let k = frequency * THUMBNAIL_CELLS;
-      for (let i = row * THUMBNAIL_CELLS, end = i + THUMBNAIL_CELLS; i < end; i++) {
-        sum += values[i] * cosines[k++];
-      }
-      terms[frequency * rows + row] = sum;
-    }
-  }
-  return terms;
-}
+const layoutTermsOf = transformAt([0, 1, 2, 3]);
+const radiusOf = (term) => Math.hypot(term >> 2, term & 3);
+const LOWEST_TERMS = Array.from({ length: 16 }, (_, term) => term).filter(
+  (term) => term > 0 && radiusOf(term) <= 3,
+);
 
 function hexOf(bits) {
   let hex = '';
@@ -45,9 +51,9 @@ function hexOf(bits) {
   return hex;
 }
 
-function perceptualBits(terms) {
-  const median = terms.slice(1).sort()[31];
-  return BIT_ORDER.map((term) => terms[term] > median);
+function perceptualBits({ grey }) {
+  const terms = detailTermsOf(grey);
+  return BIT_ORDER.map((term) => terms[term] > LEAST_TERM);
 }
 
 /** `count` bits that turn on one by one as `value` rises past steps centred on zero. */
@@ -71,11 +77,12 @@ function colourBits(cells, level) {
  * Layout in 40 bits, colour in 18 and brightness in 6. A small change turns few bits, and only the
  * coarsest layout is used, so a re-take stays near while colour keeps other scenes away.
  */
-function sceneBits(terms, { grey, redness, blueness }) {
+function sceneBits({ grey, redness, blueness }) {
+  const terms = layoutTermsOf(grey);
   // Unweighted, one term (bright above, dark below) would be most of every landscape's layout.
   const lowest = LOWEST_TERMS.map((term) => terms[term] * radiusOf(term));
   const energy = Math.hypot(...lowest);
-  const level = terms[0] / grey.length;
+  const [level] = terms;
   return [
     ...lowest.flatMap((value) => steps(value / energy, 4, 0.18)),
     ...colourBits(redness, level),
@@ -84,11 +91,8 @@ function sceneBits(terms, { grey, redness, blueness }) {
   ];
 }
 
-/** Both 64-bit hashes of a thumbnail, from the lowest terms of its cosine transform. */
-export function hashesOf(thumbnail) {
-  const terms = transformRows(transformRows(thumbnail.grey));
-  return {
-    perceptualHash: hexOf(perceptualBits(terms)),
-    sceneHash: hexOf(sceneBits(terms, thumbnail)),
-  };
-}
+/** Both 64-bit hashes of a thumbnail, in hex. */
+export const hashesOf = (thumbnail) => ({
+  perceptualHash: hexOf(perceptualBits(thumbnail)),
+  sceneHash: hexOf(sceneBits(thumbnail)),
+});
