@@ -134,14 +134,17 @@ export const SAME_SCENE = {
 
 // Two pictures that lie exactly over each other, and the most by which they differ if unedited.
 export const SAME_FRAME = {
-  // The correlation of their detail in place. Hand-held shots seldom reach 0.8.
-  likeness: 0.92,
+  // The correlation of their detail in place. A very steady hand reaches the lower figure, and is
+  // told apart by its shift, in pixels.
+  sureLikeness: 0.96,
+  likeness: 0.88,
+  shift: 0.35,
   // A warm or vivid filter exceeds one of these, and a vignette or a caption's band the last.
   tint: 2.5,
   saturation: 0.09,
   tone: 3,
-  // Missed focus changes every edge a little, so a mark must be this many times stronger.
-  refocusSlack: 3,
+  // Missed focus or a tiny shift changes every edge, so a mark must be this many times stronger.
+  slack: 3,
 };
 
 // Writing is found in spots of 8 px, and judged in patches of 16 spots.
@@ -164,14 +167,12 @@ export const WRITING = {
   mayDiffer: 2,
 };
 
-// Any one of these makes a picture a document, which is never Similar.
+// Either of these makes a picture a document, which is never Similar.
 export const DOCUMENT = {
   // The share of its contrast that is ink, overall or in the middle, or that lies on paper.
   // Scanned receipts are near 0.9 by each.
   inkShare: 0.45,
   paperShare: 0.7,
-  // Patches of writing. These find a page on a busy table.
-  densePatches: 30,
 };
 
 // A picture whose cells span fewer grey levels than this is one flat tone, such as a black frame.

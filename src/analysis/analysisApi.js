@@ -8,7 +8,7 @@ export { isSamePicture } from './samePicture.js';
 export { isSameScene } from './sameScene.js';
 
 // Part of the cache's name. Change it whenever a measurement or a verdict could come out differently.
-export const ANALYSIS_VERSION = 'a5';
+export const ANALYSIS_VERSION = 'a6';
 
 /** What is measured of every picture, and cached. */
 export function firstLook(picture) {

@@ -1,10 +1,8 @@
 import { DOCUMENT } from '../constants.js';
 import { BUSY_DEPTH, DOUBT, inkOf } from './ink.js';
-import { patchesOf } from './patches.js';
 import { remembered } from './planes.js';
 import { pyramidOf } from './pyramid.js';
 import { THUMBNAIL_CELLS, thumbnailOf } from './thumbnail.js';
-import { isDense } from './writing.js';
 
 const DARKEST_PAPER = 110;
 
@@ -70,11 +68,7 @@ function inkInMiddle({ columns, rows, spots, highs, lows }) {
  * a shifted camera, so a document is never the same scene as anything.
  */
 export const isDocument = remembered((picture) => {
-  const { large } = pyramidOf(picture);
-  return (
-    inkOf(large).share > DOCUMENT.inkShare ||
-    inkInMiddle(inkOf(large)) > DOCUMENT.inkShare ||
-    shareOnPaper(picture) > DOCUMENT.paperShare ||
-    patchesOf(large).filter(isDense).length >= DOCUMENT.densePatches
-  );
+  const ink = inkOf(pyramidOf(picture).large);
+  const isWritten = ink.share > DOCUMENT.inkShare || inkInMiddle(ink) > DOCUMENT.inkShare;
+  return isWritten || shareOnPaper(picture) > DOCUMENT.paperShare;
 });

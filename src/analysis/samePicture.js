@@ -1,5 +1,5 @@
 import { SAME_PICTURE, SHAPE_TOLERANCE } from '../constants.js';
-import { colourGap } from './colour.js';
+import { colourGap } from './colourGap.js';
 import { areLegible, fitResizing, hasMark, haveSameShape, overlay, toneGap } from './overlay.js';
 
 function hasSameColours(a, b) {

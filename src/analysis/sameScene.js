@@ -1,6 +1,6 @@
 import { SAME_FRAME, SAME_PICTURE, SAME_SCENE } from '../constants.js';
 import { motionBetween, STILL_CAMERA } from './alignment.js';
-import { colourChange } from './colour.js';
+import { colourChange } from './colourChange.js';
 import { isDocument } from './documents.js';
 import {
   areLegible,
@@ -31,20 +31,16 @@ function inOrder(a, b) {
   return order < 0 ? [b, a] : [a, b];
 }
 
-/** No hand holds a camera this still: one picture was made from the other, or on a tripod. */
-const isSameFrame = (a, b) =>
-  haveSameShape(a, b, 0) &&
-  likenessInPlace(pyramidOf(a).medium, pyramidOf(b).medium) >= SAME_FRAME.likeness;
-
 /** Within one frame only exposure and focus may differ. Anything else could be someone's edit. */
-function isUnedited(a, b) {
+function isUnedited(a, b, likeness) {
   const { tint, saturation } = colourChange(a, b, STILL_CAMERA);
   if (tint > SAME_FRAME.tint || saturation > SAME_FRAME.saturation) return false;
   const pair = exposedAlike(overlay(a, b));
   if (toneGap(pair) > SAME_FRAME.tone) return false;
   const fit = fitResizing(pair);
   const isRefocused = fit.softening > SAME_PICTURE.softening;
-  if (hasMark(pair, fit, isRefocused ? SAME_FRAME.refocusSlack : 1)) return false;
+  const isNudged = likeness < SAME_FRAME.sureLikeness && fit.shift > SAME_FRAME.shift;
+  if (hasMark(pair, fit, isRefocused || isNudged ? SAME_FRAME.slack : 1)) return false;
   return hasSameWriting(pyramidOf(a).large, pyramidOf(b).large, STILL_CAMERA, true);
 }
 
@@ -77,5 +73,8 @@ export function isSameScene(one, other) {
   if (!areLegible(one, other) || !haveSameShape(one, other, SAME_SCENE.shape)) return false;
   if (isDocument(one) || isDocument(other)) return false;
   const [a, b] = inOrder(one, other);
-  return isSameFrame(a, b) ? isUnedited(a, b) : isRetake(a, b);
+  const likeness = likenessInPlace(pyramidOf(a).medium, pyramidOf(b).medium);
+  // Few hands hold a camera this still: one picture was made from the other, or on a tripod.
+  const isSameFrame = likeness >= SAME_FRAME.likeness && haveSameShape(a, b, 0);
+  return isSameFrame ? isUnedited(a, b, likeness) : isRetake(a, b);
 }

@@ -2,6 +2,9 @@ import { BLUE, GREEN, pixelsOf, RED, remembered } from './planes.js';
 
 export const THUMBNAIL_CELLS = 32;
 
+// The first pixel that is read of a cell, row after row.
+const STAGGER = [0, 2, 1, 3];
+
 /** Where each cell of a side starts. */
 const edgesOf = (side) =>
   Array.from({ length: THUMBNAIL_CELLS + 1 }, (_, i) => Math.round((i * side) / THUMBNAIL_CELLS));
@@ -16,8 +19,9 @@ export const thumbnailOf = remembered((picture) => {
   const [grey, redness, blueness] = [0, 1, 2].map(() => new Float32Array(THUMBNAIL_CELLS ** 2));
   const columns = edgesOf(width);
   const rows = edgesOf(height);
-  const step = width >= 8 * THUMBNAIL_CELLS ? 4 : 1;
-  const stagger = step - 1;
+  const step = width >= 8 * THUMBNAIL_CELLS ? STAGGER.length : 1;
+  const firstInRow = new Uint8Array(height);
+  for (let y = 0; y < height; y++) firstInRow[y] = STAGGER[y % STAGGER.length] % step;
   for (let row = 0, cell = 0; row < THUMBNAIL_CELLS; row++) {
     // In a picture under 32 px, neighbouring cells share a pixel.
     const top = Math.min(rows[row], height - 1);
@@ -29,11 +33,7 @@ export const thumbnailOf = remembered((picture) => {
       let greens = 0;
       let count = 0;
       for (let y = top, start = top * width + left; y < bottom; y++, start += width) {
-        for (
-          let i = start + ((0xd8 >> ((y & 3) * 2)) & stagger), end = start + span;
-          i < end;
-          i += step
-        ) {
+        for (let i = start + firstInRow[y], end = start + span; i < end; i += step) {
           const pixel = pixels[i];
           redBlue += pixel & 0xff00ff;
           greens += pixel & 0xff00;

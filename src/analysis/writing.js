@@ -61,7 +61,7 @@ function patchLikeness(a, b, motion, patch, reach) {
   return Math.min(...directions.map(({ both, strength }) => (both + noise) / (strength + noise)));
 }
 
-export const isDense = ({ ink }) => ink >= WRITING.denseInk;
+const isDense = ({ ink }) => ink >= WRITING.denseInk;
 const isOnPaper = ({ ground, unevenness }) =>
   ground >= WRITING.paperLevel && unevenness <= WRITING.paperUnevenness;
 
@@ -86,8 +86,8 @@ export function hasSameWriting(a, b, motion, isRigid) {
   let differing = 0;
   for (const patch of examined) {
     const needed = hasPrint && isOnPaper(patch) ? WRITING.printLikeness : WRITING.likeness;
-    if (REACHES.some((reach) => (patchLikeness(a, b, motion, patch, reach) ?? 1) >= needed))
-      continue;
+    const matches = (reach) => (patchLikeness(a, b, motion, patch, reach) ?? 1) >= needed;
+    if (REACHES.some(matches)) continue;
     if (mustMatch(patch) || ++differing > WRITING.mayDiffer) return false;
   }
   return true;

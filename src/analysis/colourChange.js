@@ -1,30 +1,6 @@
 import { moved } from './alignment.js';
 import { THUMBNAIL_CELLS, thumbnailOf } from './thumbnail.js';
 
-/** How two pictures that lie over each other differ in colour, cell by cell. */
-export function colourGap(a, b) {
-  const { redness: redsA, blueness: bluesA } = thumbnailOf(a);
-  const { redness: redsB, blueness: bluesB } = thumbnailOf(b);
-  const { sqrt } = Math;
-  const cells = redsA.length;
-  let squares = 0;
-  let worst = 0;
-  let strengthA = 0;
-  let strengthB = 0;
-  for (let i = 0; i < cells; i++) {
-    const red = redsA[i] - redsB[i];
-    const blue = bluesA[i] - bluesB[i];
-    const square = red * red + blue * blue;
-    squares += square;
-    if (square > worst) worst = square;
-    strengthA += sqrt(redsA[i] * redsA[i] + bluesA[i] * bluesA[i]) / cells;
-    strengthB += sqrt(redsB[i] * redsB[i] + bluesB[i] * bluesB[i]) / cells;
-  }
-  // Compression tints even a grey picture a little, so faint colour is not compared by ratio alone.
-  const saturation = Math.abs(strengthA - strengthB) / (Math.max(strengthA, strengthB) + 20);
-  return { typical: sqrt(squares / cells), worst: sqrt(worst), saturation };
-}
-
 // The sum of the differences in grey, red and blue at which a cell shows something else.
 const CHANGED = 30;
 const NEIGHBOURS = [-1, 0, 1].flatMap((down) =>
@@ -63,16 +39,12 @@ function statisticsOf({ grey, redness, blueness }, cells) {
     blue += blueness[cell];
     strength += sqrt(redness[cell] * redness[cell] + blueness[cell] * blueness[cell]);
   }
-  const [means, spread] = [
-    [level, red, blue, strength].map((sum) => sum / count),
-    squares / count - (level / count) ** 2,
-  ];
   return {
-    level: means[0],
-    red: means[1],
-    blue: means[2],
-    strength: means[3],
-    contrast: sqrt(Math.max(0, spread)),
+    level: level / count,
+    red: red / count,
+    blue: blue / count,
+    strength: strength / count,
+    contrast: sqrt(Math.max(0, squares / count - (level / count) ** 2)),
   };
 }
 
@@ -131,24 +103,15 @@ function changedShare(a, b, cells) {
 export function colourChange(first, second, motion) {
   const [a, b] = [thumbnailOf(first), thumbnailOf(second)];
   const cells = sharedCells(motion);
-  const before = statisticsOf(
-    a,
-    cells.map(({ from }) => from),
-  );
-  const after = statisticsOf(
-    b,
-    cells.map(({ to }) => to),
-  );
+  const [ownCells, otherCells] = [cells.map(({ from }) => from), cells.map(({ to }) => to)];
+  const [before, after] = [statisticsOf(a, ownCells), statisticsOf(b, otherCells)];
+  const middle = cells.filter(({ isMiddle }) => isMiddle);
   const gain = (before.level + 1) / (after.level + 1);
   const strength = after.strength * gain;
   return {
     exposure: Math.max(gain, 1 / gain),
     tint: Math.hypot(before.red - after.red * gain, before.blue - after.blue * gain),
     saturation: Math.abs(before.strength - strength) / (Math.max(before.strength, strength) + 2),
-    changed: changedShare(
-      a,
-      balanced(b, after, before),
-      cells.filter(({ isMiddle }) => isMiddle),
-    ),
+    changed: changedShare(a, balanced(b, after, before), middle),
   };
 }
