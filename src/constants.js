@@ -16,6 +16,10 @@ export const DEFAULT_SETTINGS = { largeThresholdBytes: 50_000_000, screenshotAge
 
 // ---- Grouping ----
 
+// Without a camera original, a copy of the same dimensions must have at most this share of the bytes.
+// Two tickets or invoices drawn from one template weigh the same to within a few percent.
+export const RECOMPRESSED_SHARE = 0.9;
+
 // Keepers that an item is examined against, in both categories together.
 // Each costs up to two picture loads.
 export const MAX_LOOKS_PER_ITEM = 4;
@@ -143,6 +147,8 @@ export const SAME_FRAME = {
   tint: 2.5,
   saturation: 0.09,
   tone: 3,
+  // Levels by which black moves against the other tones. 8% more contrast comes to 10.
+  contrast: 5,
   // Missed focus or a tiny shift changes every edge, so a mark must be this many times stronger.
   slack: 3,
 };
@@ -167,12 +173,28 @@ export const WRITING = {
   mayDiffer: 2,
 };
 
+// Print too fine to show as ink. A patch taken for it by mistake costs only one more comparison.
+export const FINE_PRINT = {
+  // Nearly every spot is marked by this many levels, and none is as dark as the table beside the paper.
+  depth: 10,
+  blankSpots: 3,
+  darkestShare: 0.45,
+  // The paper is even and almost grey, in levels.
+  unevenness: 25,
+  tint: 15,
+  // Bounds the time that one look takes.
+  mostPatches: 6,
+};
+
 // Either of these makes a picture a document, which is never Similar.
 export const DOCUMENT = {
   // The share of its contrast that is ink, overall or in the middle, or that lies on paper.
   // Scanned receipts are near 0.9 by each.
   inkShare: 0.45,
   paperShare: 0.7,
+  // Typeset print: patches of ink whose ground varies by no more levels than this.
+  typesetPatches: 3,
+  typesetUnevenness: 4,
 };
 
 // A picture whose cells span fewer grey levels than this is one flat tone, such as a black frame.

@@ -13,7 +13,7 @@ export function* each(list, visit) {
 
 export function* filter(list, isWanted) {
   const kept = [];
-  yield* each(list, (item) => isWanted(item) && kept.push(item));
+  yield* each(list, (item, index) => isWanted(item, index) && kept.push(item));
   return kept;
 }
 

@@ -1,7 +1,9 @@
 // The grouping rules once more, from real pictures through the whole scan.
 import { DAY_MS } from '../src/constants.js';
+import { chatCopy, page, receipt } from '../tools/pictures/picturesApi.js';
 import { NOW, proposalsOf } from './support/assets.js';
 import { createDevice } from './support/device.js';
+import { drawnOn, laidOn } from './support/pictures.js';
 import { drawPictures } from './support/roll.js';
 
 let item;
@@ -56,6 +58,41 @@ test('a favourite is the keeper of its identical copies, however new', async () 
 test('a smaller copy that still has camera metadata is an original, and stays', async () => {
   const small = item('b', 'lakeFromChat', 900, { hasCameraMetadata: true, sourceHint: 'unknown' });
   expect(await proposed(item('a', 'lake'), small)).toEqual({});
+});
+
+describe('pictures that may be drawn from a template', () => {
+  // A faint dot stands for a digit that is too small to see at 512 px.
+  const withSeat = (bytes, x) =>
+    drawnOn(bytes, `<rect x="${x}" y="300" width="1" height="1" fill="#888"/>`);
+
+  async function pairOf(template, fields) {
+    const [first, second] = await Promise.all([withSeat(template, 100), withSeat(template, 102)]);
+    const size = (side) => ({ width: side, height: side });
+    return [
+      item('a', 'empty', 0, { bytes: first, ...size(512), ...fields }),
+      item('b', 'empty', 9, { bytes: await chatCopy(second, { side: 480 }), ...size(480) }),
+    ];
+  }
+
+  test.each([
+    ['invoices', () => receipt(1)],
+    ['tickets', () => laidOn(roll.pictures.lake.bytes, page(1), 400)],
+  ])('two %s are matched only if a camera took the keeper', async (_, draw) => {
+    const template = await chatCopy(await draw(), { side: 512, quality: 95 });
+    expect(await proposed(...(await pairOf(template)))).toEqual({});
+    expect(await proposed(...(await pairOf(template, { hasCameraMetadata: true })))).toEqual({
+      resaved: ['b'],
+    });
+  });
+
+  test('two of one size, saved seconds apart, are neither re-saved nor similar', async () => {
+    const saved = async (x) =>
+      item(`seat${x}`, 'lake', x - 300, {
+        bytes: await withSeat(roll.pictures.lake.bytes, x),
+        hasCameraMetadata: false,
+      });
+    expect(await proposed(await saved(300), await saved(309))).toEqual({});
+  });
 });
 
 test('a Live Photo is kept over its plain twin, and a RAW beside its JPEG', async () => {

@@ -4,11 +4,12 @@ import { sharpnessOf } from './sharpness.js';
 import { isSoft } from './softness.js';
 import { thumbnailOf } from './thumbnail.js';
 
+export { hasPrint } from './documents.js';
 export { isSamePicture } from './samePicture.js';
 export { isSameScene } from './sameScene.js';
 
 // Part of the cache's name. Change it whenever a measurement or a verdict could come out differently.
-export const ANALYSIS_VERSION = 'a6';
+export const ANALYSIS_VERSION = '1';
 
 /** What is measured of every picture, and cached. */
 export function firstLook(picture) {

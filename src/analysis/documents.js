@@ -1,5 +1,6 @@
 import { DOCUMENT } from '../constants.js';
 import { BUSY_DEPTH, DOUBT, inkOf } from './ink.js';
+import { patchesOf } from './patches.js';
 import { remembered } from './planes.js';
 import { pyramidOf } from './pyramid.js';
 import { THUMBNAIL_CELLS, thumbnailOf } from './thumbnail.js';
@@ -72,3 +73,10 @@ export const isDocument = remembered((picture) => {
   const isWritten = ink.share > DOCUMENT.inkShare || inkInMiddle(ink) > DOCUMENT.inkShare;
   return isWritten || shareOnPaper(picture) > DOCUMENT.paperShare;
 });
+
+/** Whether it is a document, or has lines of print on a ground more even than a photo's, as a ticket does. */
+export function hasPrint(picture) {
+  const patches = patchesOf(pyramidOf(picture).large);
+  const typeset = patches.filter(({ unevenness }) => unevenness <= DOCUMENT.typesetUnevenness);
+  return typeset.length >= DOCUMENT.typesetPatches || isDocument(picture);
+}

@@ -132,7 +132,7 @@ export function toneGap({ own, other }) {
   return Math.sqrt(a.reduce((sum, value, i) => sum + (value - b[i]) ** 2, 0) / a.length);
 }
 
-/** The pair with one picture's brightness and contrast brought to the other's. */
+/** The pair with one picture's brightness and contrast brought to the other's, by `gain` and `lift`. */
 export function exposedAlike({ picture, own, other }) {
   const [wanted, levels] = [own, other].map(blocksIn);
   const samples = Array.from(levels, (level, i) => [level, 1, wanted[i] - level]);
@@ -143,5 +143,5 @@ export function exposedAlike({ picture, own, other }) {
     const level = values[i] * gain + lift;
     values[i] = level < 255 ? level : 255;
   }
-  return { picture, own, other: { ...other, values } };
+  return { picture, own, other: { ...other, values }, gain, lift };
 }

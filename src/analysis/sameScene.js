@@ -2,6 +2,7 @@ import { SAME_FRAME, SAME_PICTURE, SAME_SCENE } from '../constants.js';
 import { motionBetween, STILL_CAMERA } from './alignment.js';
 import { colourChange } from './colourChange.js';
 import { isDocument } from './documents.js';
+import { hasSameFinePrint } from './finePrint.js';
 import {
   areLegible,
   exposedAlike,
@@ -39,6 +40,9 @@ function isUnedited(a, b, likeness) {
   if (toneGap(pair) > SAME_FRAME.tone) return false;
   const fit = fitResizing(pair);
   const isRefocused = fit.softening > SAME_PICTURE.softening;
+  // Exposure moves every tone one way. Contrast, an editor's tool, moves the shadows the other.
+  const shadowsAgainst = pair.gain > 1 ? -pair.lift : pair.lift;
+  if (!isRefocused && shadowsAgainst > SAME_FRAME.contrast) return false;
   const isNudged = likeness < SAME_FRAME.sureLikeness && fit.shift > SAME_FRAME.shift;
   if (hasMark(pair, fit, isRefocused || isNudged ? SAME_FRAME.slack : 1)) return false;
   return hasSameWriting(pyramidOf(a).large, pyramidOf(b).large, STILL_CAMERA, true);
@@ -64,7 +68,8 @@ function isRetake(a, b) {
   );
   return (
     share >= needed &&
-    hasSameWriting(first.large, second.large, motion, share >= SAME_SCENE.rigidDetail)
+    hasSameWriting(first.large, second.large, motion, share >= SAME_SCENE.rigidDetail) &&
+    hasSameFinePrint(a, b, motion)
   );
 }
 

@@ -62,6 +62,7 @@ test.each([
   ['a caption', () => captioned(hill)],
   ['a sticker', () => drawnOn(hill, '<circle cx="700" cy="150" r="12" fill="#e22"/>')],
   ['a warm filter', filtered((image) => image.linear([1.06, 1, 0.92], [0, 0, 0]))],
+  ['more contrast', filtered((image) => image.linear(1.08, -10))],
   ['no colour', filtered((image) => image.greyscale())],
 ])('an export with %s is no re-take', async (_, edit) => {
   expect(await areOneScene(hill, edit())).toBe(false);
@@ -105,6 +106,7 @@ test.each([
   ['slides, light on dark', async (seed) => edited(await page(seed), (image) => image.negate())],
   ['pages on a busy background', (seed) => laidOn(hill, page(seed), 600)],
   ['small pages on a busy background', (seed) => laidOn(hill, page(seed), 300)],
+  ['pages too small to read', (seed) => laidOn(hill, page(seed), 180)],
   ['receipts on a busy background', (seed) => laidOn(hill, receipt(seed), 420)],
 ])('%s are different, hand-held or not', async (_, draw) => {
   const [first, second] = await Promise.all([draw(1), draw(2)]);

@@ -61,6 +61,9 @@ function patchLikeness(a, b, motion, patch, reach) {
   return Math.min(...directions.map(({ both, strength }) => (both + noise) / (strength + noise)));
 }
 
+export const readsAlike = (a, b, motion, patch, needed) =>
+  REACHES.some((reach) => (patchLikeness(a, b, motion, patch, reach) ?? 1) >= needed);
+
 const isDense = ({ ink }) => ink >= WRITING.denseInk;
 const isOnPaper = ({ ground, unevenness }) =>
   ground >= WRITING.paperLevel && unevenness <= WRITING.paperUnevenness;
@@ -86,8 +89,7 @@ export function hasSameWriting(a, b, motion, isRigid) {
   let differing = 0;
   for (const patch of examined) {
     const needed = hasPrint && isOnPaper(patch) ? WRITING.printLikeness : WRITING.likeness;
-    const matches = (reach) => (patchLikeness(a, b, motion, patch, reach) ?? 1) >= needed;
-    if (REACHES.some(matches)) continue;
+    if (readsAlike(a, b, motion, patch, needed)) continue;
     if (mustMatch(patch) || ++differing > WRITING.mayDiffer) return false;
   }
   return true;

@@ -83,6 +83,11 @@ describe('re-saved copies', () => {
     expect(group(assets).groups).toMatchObject([{ keeperId: 'best', reason: 'largestFile' }]);
   });
 
+  test('two pictures of one size and weight, without camera metadata, may be two tickets', () => {
+    const [first, second] = [resave('a', { byteSize: 1000 }), resave('b', { byteSize: 950 })];
+    expect(proposedIn([first, second])).toEqual({});
+  });
+
   test('a RAW and its JPEG are no group', () => {
     expect(proposedIn([original('raw', { richness: 'raw' }), resave('jpeg')])).toEqual({});
   });
@@ -94,7 +99,9 @@ describe('re-saved copies', () => {
 
   test('ten forwarded copies all go to the one original', () => {
     const perceptualHash = flipBits(hashOf('picture'), [3, 40]);
-    const copies = Array.from({ length: 10 }, (_, n) => resave(`copy${n}`, { perceptualHash }));
+    const copies = Array.from({ length: 10 }, (_, n) =>
+      resave(`copy${n}`, { perceptualHash, byteSize: 2 ** n }),
+    );
     const { groups, headline } = group([...copies, original('a')]);
     expect([groups.length, groups[0].keeperId, headline.count]).toEqual([1, 'a', 10]);
   });
@@ -139,6 +146,12 @@ describe('similar items', () => {
     ['a video', clip('b', 1, 1), false],
   ])('a second frame that is %s', (_, other, isGrouped) => {
     expect(group([frame('a', 0), other]).headline.count).toBe(isGrouped ? 1 : 0);
+  });
+
+  test('neither of two files of one instant stands in for a third frame, or goes for it', () => {
+    const twins = [frame('a', 0), frame('export', 0, { sharpness: 900 })];
+    const others = [frame('b', 2, { sharpness: 500 }), frame('c', 4)];
+    expect(group([...twins, ...others]).groups).toMatchObject([{ memberIds: ['b', 'c'] }]);
   });
 
   test('matches do not chain through time', () => {
@@ -228,7 +241,11 @@ describe('the whole library', () => {
 
   test('a crowd of look-alikes costs at most four looks an item', () => {
     const pages = Array.from({ length: 600 }, (_, n) =>
-      frame(`page${n}`, n, { perceptualHash: hashOf('page'), hasCameraMetadata: false }),
+      frame(`page${n}`, n, {
+        perceptualHash: hashOf('page'),
+        hasCameraMetadata: false,
+        width: 900 + n,
+      }),
     );
     const looks = { resaved: 0, similar: 0 };
     const { groups } = group(pages, ({ category }) => ++looks[category] < 0);

@@ -1,4 +1,9 @@
-import { MAX_LOOKS_PER_ITEM, RESAVED_MAX_DISTANCE, SHAPE_TOLERANCE } from '../constants.js';
+import {
+  MAX_LOOKS_PER_ITEM,
+  RECOMPRESSED_SHARE,
+  RESAVED_MAX_DISTANCE,
+  SHAPE_TOLERANCE,
+} from '../constants.js';
 import { each } from '../steps.js';
 import { createHashIndex } from './hashIndex.js';
 import { matchedGroups } from './matching.js';
@@ -20,10 +25,14 @@ const looksAllowed = (item) => MAX_LOOKS_PER_ITEM - (isFromChat(item) ? 0 : 1);
 // Long side over short, since Android may list a turned photo's sides either way round.
 const shapeOf = ({ width, height }) => (width > height ? width / height : height / width);
 
-/** Only the degraded copy may go. */
+function isDegraded(item, keeper) {
+  if (pixelsOf(item) !== pixelsOf(keeper)) return pixelsOf(item) < pixelsOf(keeper);
+  return keeper.hasCameraMetadata || item.byteSize <= RECOMPRESSED_SHARE * keeper.byteSize;
+}
+
 const fits = (item, keeper) =>
   !isCameraOriginal(item) &&
-  pixelsOf(item) <= pixelsOf(keeper) &&
+  isDegraded(item, keeper) &&
   Math.abs(shapeOf(item) / shapeOf(keeper) - 1) <= SHAPE_TOLERANCE &&
   (item.contentHash === null || item.contentHash !== keeper.contentHash) &&
   isSameKind(item, keeper);

@@ -6,16 +6,16 @@ import {
   SIMILAR_MAX_DURATION_GAP_SEC,
   SIMILAR_MAX_GAP_MS,
 } from '../constants.js';
-import { each, sort } from '../steps.js';
+import { each, filter, sort } from '../steps.js';
 import { countBits, readHashes } from './hashes.js';
 import { matchedGroups } from './matching.js';
 import { createShortlists } from './shortlists.js';
-import { byId, byOldest, isComparable, isFromChat, isSameKind, pixelsOf } from './traits.js';
+import { byId, byOldest, isComparable, isFromChat, isRaw, isSameKind, pixelsOf } from './traits.js';
 
 const byKeeperRank = (a, b) =>
   b.sharpness - a.sharpness || pixelsOf(b) - pixelsOf(a) || byOldest(a, b);
 
-const byTime = (a, b) => a.createdAt - b.createdAt || byId(a, b);
+const byTime = (a, b) => a.createdAt - b.createdAt || isRaw(a) - isRaw(b) || byId(a, b);
 
 // Items from a chat share an arrival time, not a moment.
 const hasMoment = (asset) => asset.createdAt !== null && !isFromChat(asset);
@@ -24,18 +24,19 @@ const endOf = (asset) => asset.createdAt + (asset.durationSec ?? 0) * SECOND_MS;
 
 const startsInTime = (later, earlier) => later.createdAt - endOf(earlier) <= SIMILAR_MAX_GAP_MS;
 
-/** An exported edit keeps its original's time, exactly or cut to the second, and may bear no flag. */
-function mayBeAnEdit(a, b) {
-  const apart = Math.abs(a.createdAt - b.createdAt);
-  return apart === 0 || (apart < SECOND_MS && (a.isEdited || b.isEdited));
-}
+/** An exported edit keeps its original's time, exactly or cut to the second. */
+const isEditOf = (a, b) =>
+  (a.isEdited || b.isEdited) && Math.abs(a.createdAt - b.createdAt) < SECOND_MS;
+
+/** Of two files of the very same instant, one may be an edit that bears no flag, and which is unknown. */
+const areTwins = (a, b) => a.createdAt === b?.createdAt && isRaw(a) === isRaw(b);
 
 const fits = (item, keeper) =>
   item.hasCameraMetadata === keeper.hasCameraMetadata &&
   startsInTime(item, keeper) &&
   startsInTime(keeper, item) &&
   Math.abs(item.durationSec - keeper.durationSec) <= SIMILAR_MAX_DURATION_GAP_SEC &&
-  !mayBeAnEdit(item, keeper) &&
+  !isEditOf(item, keeper) &&
   isSameKind(item, keeper);
 
 // A photo without camera metadata may have spent the rest of its looks on Re-saved.
@@ -43,7 +44,10 @@ const looksAllowed = (item) =>
   item.hasCameraMetadata || item.mediaType === 'video' ? MAX_LOOKS_PER_ITEM : 1;
 
 function* search(assets) {
-  const pool = yield* sort(assets, byTime);
+  const timeline = yield* sort(assets, byTime);
+  const isAlone = (asset, index) =>
+    !areTwins(asset, timeline[index - 1]) && !areTwins(asset, timeline[index + 1]);
+  const pool = yield* filter(timeline, isAlone);
   const shortlists = createShortlists(pool, { fits, byKeeperRank, looksAllowed });
   const { high, low } = yield* readHashes(pool, 'sceneHash');
 

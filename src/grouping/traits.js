@@ -2,6 +2,8 @@ export const pixelsOf = (asset) => asset.width * asset.height;
 
 export const isFromChat = (asset) => asset.sourceHint === 'chat';
 
+export const isRaw = (asset) => asset.richness === 'raw';
+
 /** Flat frames match nothing, and screenshots share layouts without being the same picture. */
 export const isComparable = (asset) =>
   asset.perceptualHash !== null && !asset.isFlat && !asset.isScreenshot;
@@ -12,7 +14,7 @@ export const losesNothing = (item, keeper) =>
 
 /** A RAW and its JPEG look alike, and people keep both on purpose. */
 export const isSameKind = (item, keeper) =>
-  losesNothing(item, keeper) && (item.richness === 'raw') === (keeper.richness === 'raw');
+  losesNothing(item, keeper) && isRaw(item) === isRaw(keeper);
 
 // Every order ends in the id, so that the listing order never decides anything.
 export const byId = (a, b) => (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);

@@ -22,7 +22,7 @@ const FORMS = {
 test('a photo in any ordinary form is the keeper of its plain chat copy', async () => {
   const files = {};
   for (const [name, encode] of Object.entries(FORMS)) {
-    const bytes = await scene(name);
+    const bytes = await scene(Object.keys(FORMS).indexOf(name) + 1);
     files[name] = encode(sharp(bytes)).toBuffer();
     files[`${name} copy.jpg`] = chatCopy(bytes);
   }
