@@ -10,8 +10,7 @@ const flag = z.boolean().default(false);
 
 const isInside = (id) => !path.win32.isAbsolute(id) && !id.split(/[\\/]/).includes('..');
 
-// Strict, because a misspelt `isFavourite` would otherwise leave a favourite unprotected.
-const asset = z.strictObject({
+const fields = z.object({
   file: z
     .string()
     .min(1)
@@ -26,6 +25,14 @@ const asset = z.strictObject({
     .nullish()
     .transform((hint) => (hint === 'chat' ? 'chat' : 'unknown')),
 });
+
+// Other fields are ignored, but a misspelt `isFavourite` would leave a favourite unprotected.
+const fieldName = z.string().refine((name) => name in fields.shape || !/fav|edit/i.test(name));
+const asset = z
+  .record(fieldName, z.unknown(), {
+    error: ({ code }) => (code === 'invalid_key' ? 'expected isFavorite or isEdited' : undefined),
+  })
+  .pipe(fields);
 const manifest = z.object({ now: date.optional(), assets: z.array(asset) });
 
 /** A file listed twice is one asset, protected if either entry says so. */
