@@ -124,7 +124,7 @@ describe('with library.json', () => {
       { file: 'a-edited.jpg', createdAt: null },
       { file: 'b.jpg' },
       { file: './b.jpg', isFavorite: true },
-      { file: 'old.jpg', createdAt: '2020-01-01T00:00:00Z', isScreenshot: true },
+      { file: 'old.jpg', createdAt: '2020-01-01 00:00:00+0000', isScreenshot: true, width: 9 },
       { file: 'new.jpg', createdAt: '2020-05-01T00:00:00+02:00', isScreenshot: true },
       { file: 'gone.jpg' },
       { file: 'link.jpg' },

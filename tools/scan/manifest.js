@@ -3,8 +3,13 @@ import path from 'node:path';
 import { z } from 'zod';
 import { InputError } from './inputError.js';
 
-const date = z.iso
-  .datetime({ offset: true, local: true, error: 'expected a date such as 2026-03-01T10:00:00Z' })
+// Databases put a space before the time, and strftime leaves the colon out of an offset.
+const asIso = (text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+const DATE_ERROR = 'expected a date such as 2026-03-01T10:00:00Z';
+const date = z
+  .string(DATE_ERROR)
+  .transform(asIso)
+  .pipe(z.iso.datetime({ offset: true, local: true, error: DATE_ERROR }))
   .transform(Date.parse);
 const flag = z.boolean().default(false);
 
