@@ -6,3 +6,6 @@
  * The store: unavailable, cancelled.
  */
 export const failure = (kind, cause) => Object.assign(new Error(kind), { kind, cause });
+
+/** An error's kind if it is one of `kinds`, or else the first of them. */
+export const kindOf = (error, kinds) => (kinds.includes(error?.kind) ? error.kind : kinds[0]);

@@ -57,3 +57,10 @@ export function addTo(lists, key, item) {
   if (list) list.push(item);
   else lists.set(key, [item]);
 }
+
+/** How many items have each value of `field`. */
+export function countBy(list, field) {
+  const counts = {};
+  list.forEach((item) => (counts[item[field]] = (counts[item[field]] ?? 0) + 1));
+  return counts;
+}

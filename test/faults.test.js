@@ -160,6 +160,21 @@ describe('damaged data', () => {
     },
   );
 
+  test('storage that cannot be listed for one launch costs no decision', async () => {
+    const device = await withDecisions();
+    const { getAllKeys } = device.storage;
+    device.storage.getAllKeys = () => Promise.reject(new Error('database is locked'));
+    await device.launch();
+    expect(device.select(app.selectTrouble)).toBe('damagedData');
+    device.accept('screenshot');
+    await writesDone();
+
+    device.storage.getAllKeys = getAllKeys;
+    await device.launch();
+    expectDecisionsKept(device);
+    expect(device.pendingIds()).toEqual(['fieldCopy', 'screenshot']);
+  });
+
   test.each(['settings', 'scanState', 'summary'])(
     'a damaged %s record costs no decision',
     async (key) => {

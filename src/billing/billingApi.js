@@ -1,13 +1,13 @@
 import pTimeout from 'p-timeout';
 import { STORE_TIMEOUT_MS } from '../constants.js';
-import { failure } from '../failure.js';
+import { failure, kindOf } from '../failure.js';
 import { appStore } from './appStore.js';
 
 async function ask(call) {
   try {
     return await pTimeout(call(), { milliseconds: STORE_TIMEOUT_MS });
   } catch (error) {
-    throw failure(error?.kind === 'cancelled' ? 'cancelled' : 'unavailable', error);
+    throw failure(kindOf(error, ['unavailable', 'cancelled']), error);
   }
 }
 

@@ -1,11 +1,11 @@
 import { TRASH_REQUEST_LIMIT } from '../constants.js';
+import { kindOf } from '../failure.js';
 import { chunks } from '../steps.js';
 import { reasonToSpare } from './lastCheck.js';
 
 export { reasonToSpare };
 
-const FAILURES = ['declined', 'noAccess', 'unpatched'];
-const kindOf = (error) => (FAILURES.includes(error?.kind) ? error.kind : 'failed');
+const failureIn = (error) => kindOf(error, ['failed', 'declined', 'noAccess', 'unpatched']);
 
 async function readNow(library, ids) {
   const rows = await library.readFresh([...new Set(ids)]);
@@ -33,7 +33,7 @@ export async function deleteItems(library, records) {
   }
 
   async function request(ids) {
-    const refusal = await library.trash(ids).then(() => null, kindOf);
+    const refusal = await library.trash(ids).then(() => null, failureIn);
     // Either system can report success with nothing gone, or failure with some gone.
     const remaining = await readNow(library, ids);
     outcome.deletedIds.push(...ids.filter((id) => !remaining.has(id)));
@@ -47,7 +47,7 @@ export async function deleteItems(library, records) {
       if (outcome.failure) break;
     }
   } catch (error) {
-    outcome.failure = kindOf(error);
+    outcome.failure = failureIn(error);
   }
   return outcome;
 }

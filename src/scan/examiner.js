@@ -25,7 +25,7 @@ async function agree(look, ours, theirs) {
 }
 
 /** Returns the function that takes every second look which a neighbourhood still wants. */
-export function createExaminer({ reader, cache, run, onLook }) {
+export function createExaminer({ reader, cache, run }) {
   const recent = new Map();
   let lookCount = 0;
 
@@ -42,7 +42,6 @@ export function createExaminer({ reader, cache, run, onLook }) {
     if (!ours || !theirs) return false;
     const verdict = await agree(look, ours, theirs);
     cache.putVerdict(look, verdict);
-    onLook(look);
     // One neighbourhood can be a whole burst, and a kill must not lose more than a batch of it.
     if (++lookCount % BATCH_SIZE === 0) await cache.save();
     return verdict;

@@ -2,11 +2,11 @@ import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import { firstLook } from '../analysis/analysisApi.js';
 import { ITEM_TIMEOUT_MS, MAX_PICTURE_PIXELS, SLOWEST_HASH_BYTES_PER_MS } from '../constants.js';
-import { failure } from '../failure.js';
+import { failure, kindOf } from '../failure.js';
 import { inSlice } from '../slices.js';
 import { entryOf } from './cache.js';
 
-const CAUSES = ['cloudOnly', 'missing', 'empty', 'unreadable', 'tooLarge', 'timedOut'];
+const CAUSES = ['unreadable', 'cloudOnly', 'missing', 'empty', 'tooLarge', 'timedOut'];
 const MIDDLE = [0.5];
 const QUARTERS = [0.25, 0.5, 0.75];
 
@@ -30,7 +30,7 @@ export function createReader({ library, pixels, cache, skips, concurrency, run }
       } catch (error) {
         // A suspended app's reads fail and time out through no fault of the file.
         if (run.isStopped) return undefined;
-        const cause = CAUSES.includes(error?.kind) ? error.kind : 'unreadable';
+        const cause = kindOf(error, CAUSES);
         skips.set(row.id, { modifiedAt: row.modifiedAt, cause, entry: file && entryOf(row, file) });
         return undefined;
       }
@@ -39,9 +39,7 @@ export function createReader({ library, pixels, cache, skips, concurrency, run }
   async function picturesOf(row, file, fractions) {
     if (row.mediaType === 'photo') return [await inTime(pixels.photo(file))];
     const times = fractions.map((fraction) => fraction * row.durationSec);
-    const frames = await inTime(pixels.frames(file, times));
-    if (frames && frames.length !== times.length) throw failure('unreadable');
-    return frames;
+    return inTime(pixels.frames(file, times));
   }
 
   return {

@@ -9,7 +9,7 @@ const ignore = () => {};
  * The scanner. All that it learns goes into the cache, so resuming is simply scanning again.
  *
  * `onProgress({ phase, processed, total })` follows the phases reading, hashing and comparing.
- * `onResults` gets the groups so far at each round, `onLook` each second look that is taken.
+ * `onResults` gets the groups so far at each round.
  */
 export function createScanner({
   storage,
@@ -17,11 +17,10 @@ export function createScanner({
   concurrency = SCAN_CONCURRENCY,
   onProgress = ignore,
   onResults = ignore,
-  onLook = ignore,
   ...services
 }) {
   const skips = new Map();
-  const shared = { ...services, skips, concurrency, onProgress, onResults, onLook };
+  const shared = { ...services, skips, concurrency, onProgress, onResults };
   let cache = null;
   let request = null;
   let run = null;

@@ -1,4 +1,5 @@
 import { KEPT, withMarks } from '../grouping/groupingApi.js';
+import { countBy } from '../steps.js';
 import { noticeRaised } from './appSlice.js';
 import { reviewChanged } from './reviewSlice.js';
 
@@ -29,11 +30,9 @@ export const setMarks =
 export const spare = (spared) => (dispatch) =>
   spared.length > 0 && dispatch(setMarks(spared.map(({ id }) => [id, KEPT])));
 
-/** Tells the owner of spared items, as `{ kind: 'spared', count, reasons: { reason: count } }`. */
-export function sparedSummary(spared) {
-  const reasons = {};
-  spared.forEach(({ reason }) => (reasons[reason] = (reasons[reason] ?? 0) + 1));
-  return { count: spared.length, reasons };
-}
+export const sparedSummary = (spared) => ({
+  count: spared.length,
+  reasons: countBy(spared, 'reason'),
+});
 
 export const sparedNotice = (spared) => noticeRaised({ kind: 'spared', ...sparedSummary(spared) });

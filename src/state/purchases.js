@@ -11,13 +11,12 @@ const askStore =
   (method) =>
   async (dispatch, _, { billing, saved }) => {
     try {
-      const { pro, transactionId, verifiedAt } = await billing[method]();
-      const entitlement = { pro, transactionId, verifiedAt };
+      const entitlement = await billing[method]();
       dispatch(appChanged({ entitlement }));
       await saved.saveRecord('entitlement', entitlement);
-      return pro ? 'unlocked' : 'notOwned';
+      return entitlement.pro ? 'unlocked' : 'notOwned';
     } catch (error) {
-      return error?.kind === 'cancelled' ? 'cancelled' : 'unavailable';
+      return error.kind;
     }
   };
 

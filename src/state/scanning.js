@@ -1,8 +1,7 @@
+import { kindOf } from '../failure.js';
 import { appChanged } from './appSlice.js';
 import { scanChanged } from './scanSlice.js';
 import { selectAccess, selectScanStatus, selectSettings } from './selectors.js';
-
-const FAILURES = ['noAccess', 'unpatched'];
 
 export const checkAccess =
   () =>
@@ -30,7 +29,7 @@ const scan =
       const { total } = results;
       await moveTo({ status: 'done', processed: total, total, finishedAt: clock.now() });
     } catch (error) {
-      const failure = FAILURES.includes(error?.kind) ? error.kind : 'failed';
+      const failure = kindOf(error, ['failed', 'noAccess', 'unpatched']);
       await moveTo({ status: 'failed', failure });
       await dispatch(checkAccess());
     }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { PAID_CATEGORIES } from '../constants.js';
 import { CATEGORIES, isPendingMark, isProtected, totalsOf } from '../grouping/groupingApi.js';
+import { countBy } from '../steps.js';
 
 const sizeOf = (assets) => ({
   count: assets.length,
@@ -94,9 +95,8 @@ export const selectPending = createSelector(
 const selectLargeSize = createSelector([selectLarge], sizeOf);
 
 const selectSkipped = createSelector([selectResults], (results) => {
-  const causes = {};
-  results?.skipped.forEach(({ cause }) => (causes[cause] = (causes[cause] ?? 0) + 1));
-  return { count: results?.skipped.length ?? 0, causes };
+  const skipped = results?.skipped ?? [];
+  return { count: skipped.length, causes: countBy(skipped, 'cause') };
 });
 
 const selectFreshSummary = createSelector(

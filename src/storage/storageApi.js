@@ -32,7 +32,7 @@ export function createSavedData(storage, onTrouble = () => {}) {
     },
 
     async discard(isOutdated) {
-      const keys = (await storage.getAllKeys()).filter(isOutdated);
+      const keys = (await storage.getAllKeys().catch(() => [])).filter(isOutdated);
       await Promise.allSettled(keys.map((key) => storage.removeItem(key)));
     },
   };

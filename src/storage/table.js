@@ -35,8 +35,15 @@ export function createTable({ name, isRow, isDisposable = false, storage, writer
     });
   }
 
+  function withoutKeys() {
+    // Saved shards may still be there, so new ones take numbers that none of them can have.
+    nextNumber = Date.now();
+    onDamage();
+    return [];
+  }
+
   async function load() {
-    const numbers = (await storage.getAllKeys())
+    const numbers = (await storage.getAllKeys().catch(withoutKeys))
       .filter((key) => key.startsWith(`${name}/`))
       .map((key) => Number(key.slice(name.length + 1)))
       .sort((a, b) => a - b);
