@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { BATCH_SIZE, CHANGE_SETTLE_MS } from '../src/constants.js';
 import * as app from '../src/state/stateApi.js';
 import { createMemoryStorage } from '../src/storage/memoryStorage.js';
-import { cleanScanOf, createDevice, writesDone } from './support/device.js';
+import { cleanScanOf, createDevice } from './support/device.js';
 import { drawPictures } from './support/roll.js';
 
 let roll;
@@ -22,7 +22,7 @@ async function withDecisions() {
   const device = await deviceWith(roll.everyCategory()).launchAndScan();
   device.accept('identical');
   device.dispatch(app.keepGroup(device.nextGroup('blurry')));
-  await writesDone();
+  await device.writesDone();
   return device;
 }
 
@@ -53,7 +53,7 @@ test('killed at any storage write, the app loses at most a batch and no decision
   await device.dispatch(app.startScan());
   for (const category of ['resaved', 'screenshot']) {
     device.accept(category);
-    await writesDone();
+    await device.writesDone();
     decided = device.pendingIds();
   }
   expect(kills.length).toBeGreaterThan(8);
@@ -105,7 +105,7 @@ test('with storage full the scan finishes in memory, says so, and saves once the
   await expectCleanEnd(device);
   expect(device.select(app.selectTrouble)).toBe('storageFull');
   device.accept('identical');
-  await writesDone();
+  await device.writesDone();
 
   device.storage.setItem = setItem;
   await device.dispatch(app.startScan());
@@ -152,7 +152,7 @@ describe('damaged data', () => {
       await device.storage.setItem(key, text);
       await device.launch();
       device.accept('identical');
-      await writesDone();
+      await device.writesDone();
       expect([device.select(app.selectTrouble), await device.storage.getItem(key)]).toEqual([
         'damagedData',
         text,
@@ -167,7 +167,7 @@ describe('damaged data', () => {
     await device.launch();
     expect(device.select(app.selectTrouble)).toBe('damagedData');
     device.accept('screenshot');
-    await writesDone();
+    await device.writesDone();
 
     device.storage.getAllKeys = getAllKeys;
     await device.launch();

@@ -1,4 +1,4 @@
-import { createDevice, writesDone } from '../../test/support/device.js';
+import { createDevice } from '../../test/support/device.js';
 import { drawPictures } from '../../test/support/roll.js';
 import { createMemoryLibrary } from '../library/memoryLibrary.js';
 import * as app from '../state/stateApi.js';
@@ -18,7 +18,7 @@ async function withPending(host) {
   const device = await createDevice({ items, pixels: roll.pixels, host }).launchAndScan();
   device.accept('identical');
   device.accept('blurry');
-  await writesDone();
+  await device.writesDone();
   return device;
 }
 
@@ -43,7 +43,7 @@ describe('between the swipe and the prompt', () => {
     'a restart': (device) => device.launch(),
     'a rescan and a restart': async (device) => {
       await device.dispatch(app.startScan());
-      await writesDone();
+      await device.writesDone();
       await device.launch();
     },
   };

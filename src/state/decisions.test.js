@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { proposalsOf } from '../../test/support/assets.js';
-import { createDevice, writesDone } from '../../test/support/device.js';
+import { createDevice } from '../../test/support/device.js';
 import { drawPictures } from '../../test/support/roll.js';
 import { UNDO_LIMIT } from '../constants.js';
 import * as app from './stateApi.js';
@@ -112,7 +112,7 @@ test.each(['blurred', 'screenshot'])(
     const device = await scanned([roll.item('a', picture), roll.item('b', picture, 1)]);
     device.accept('identical');
     await device.dispatch(app.deletePending());
-    await writesDone();
+    await device.writesDone();
     await device.launch();
     expect([await device.libraryIds(), headlineOf(device)]).toEqual([['a'], 0]);
   },
@@ -161,7 +161,7 @@ test('a locked category is counted, but cannot be reviewed or deleted from', asy
 
   await device.dispatch(app.buy());
   device.accept('blurry');
-  await writesDone();
+  await device.writesDone();
   await device.launch();
   await device.dispatch(app.restore());
   expect([await device.dispatch(app.deletePending()), await device.libraryIds()]).toEqual([

@@ -61,6 +61,8 @@ export function createDevice({ items, pixels, host, storage = createMemoryStorag
 
     dispatch: (action) => device.store.dispatch(action),
     select: (selector, ...args) => selector(device.store.getState(), ...args),
+    /** Waits for the writes that a decision began. */
+    writesDone: () => device.dispatch((_, __, { saved }) => saved.save()),
     groups: () => device.store.getState().review.groups,
     nextGroup: (category) => device.select(app.selectReview, category).group,
     accept: (category) => device.dispatch(app.acceptGroup(device.nextGroup(category))),
@@ -78,6 +80,3 @@ export async function cleanScanOf(device, pixels) {
   const { library } = device;
   return createScanner({ library, pixels, clock, storage: createMemoryStorage() }).scan();
 }
-
-/** Lets the writes that a decision began reach storage. */
-export const writesDone = () => new Promise((resolve) => setTimeout(resolve, 5));
