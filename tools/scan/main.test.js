@@ -193,6 +193,20 @@ describe('files that are too much or too little', () => {
     expect(stdout).toContain('huge.jpg: too many pixels');
   });
 
+  test('a 200 MP panorama and 4 GB videos are read without being loaded whole', async () => {
+    const panorama = flat('#58a', { width: 25_000, height: 8000 });
+    const folder = await folderOf({ 'panorama.jpg': panorama, 'a.mp4': 'x', 'b.mp4': 'x' });
+    for (const name of ['a.mp4', 'b.mp4']) await truncate(path.join(folder, name), 4e9);
+
+    const reportPeak =
+      "process.on('exit',()=>console.error('peak',process.resourceUsage().maxRSS))";
+    const env = { PATH: folder, NODE_OPTIONS: `--import=data:text/javascript,${reportPeak}` };
+    const { proposed, skipped, stderr } = await scanOf(folder, env);
+    expect({ proposed, skipped }).toEqual({ proposed: { identical: ['b.mp4'] }, skipped: [] });
+    // In kilobytes. The panorama's pixels alone would take 600 MB.
+    expect(Number(/peak (\d+)/.exec(stderr)[1])).toBeLessThan(450_000);
+  });
+
   test('without ffmpeg it says so, and videos are compared by their bytes and listed by size', async () => {
     const folder = await folderOf({
       'a.mp4': 'one',
