@@ -69,8 +69,9 @@ export function* createHashIndex(assets, maxDistance, breakTie) {
   }
 
   return {
-    /** Visits those that share a part, which includes all within `sureWithin`. */
     sureWithin: PARTS - 1,
+
+    /** Visits those that share a part, which includes all within `sureWithin`. */
     visitNearest(index, visit) {
       for (let part = 0; part < PARTS; part++) {
         const { keys, starts, entries, places } = parts[part];

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { asset, finish, flipBits, group, hashOf, NOW } from '../../test/support/assets.js';
+import { distanceBetween as distance } from '../../test/support/pictures.js';
 import { DAY_MS } from '../constants.js';
 import { looksFor } from './groupingApi.js';
 import { createHashIndex } from './hashIndex.js';
@@ -43,8 +44,6 @@ const library = fc
 const keyOf = ({ category, item, keeper }) => `${category} ${item.id} ${keeper.id}`;
 // Stands for the pixels: three pairs in four agree.
 const truth = (look) => hashOf(keyOf(look)) < 'c';
-const distance = (a, b) =>
-  (BigInt(`0x${a}`) ^ BigInt(`0x${b}`)).toString(2).replaceAll('0', '').length;
 
 const forAnyLibrary = (check) =>
   fc.assert(

@@ -14,7 +14,7 @@ const isCameraOriginal = (asset) => asset.hasCameraMetadata && !isFromChat(asset
 
 const byKeeperRank = (a, b) =>
   b.hasCameraMetadata - a.hasCameraMetadata ||
-  b.width * b.height - a.width * a.height ||
+  pixelsOf(b) - pixelsOf(a) ||
   isCameraOriginal(b) - isCameraOriginal(a) ||
   b.byteSize - a.byteSize ||
   byOldest(a, b);

@@ -46,7 +46,6 @@ export function createMemoryLibrary({
     askTrash = async () => true,
     readBytes = async (item) => item.bytes,
     uriOf = (item) => item.uri,
-    posterOf = (item) => item.uri,
     openSettings = async () => {},
     openPhotos = async () => {},
   } = host;
@@ -126,9 +125,7 @@ export function createMemoryLibrary({
     },
 
     async thumbnail({ id }) {
-      const item = localItem(id);
-      const uri = item.mediaType === 'video' ? await posterOf(item) : uriOf(item);
-      return { source: { uri }, release() {} };
+      return { source: { uri: uriOf(localItem(id)) }, release() {} };
     },
 
     playableUri: async ({ id }) => uriOf(localItem(id)),

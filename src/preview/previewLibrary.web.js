@@ -1,5 +1,6 @@
 import { createMemoryLibrary } from '../library/memoryLibrary.js';
 import { reduceFrames, reducePhoto } from '../pixels/browserMedia.web.js';
+import { keepRecent } from '../recent.js';
 import { countOf } from '../screens/format.js';
 
 const FREE_BYTES = 1_240_000_000;
@@ -17,7 +18,7 @@ const ACCESS_CHOICES = [
 const returnToApp = () => document.dispatchEvent(new Event('visibilitychange'));
 
 function createThumbnails(itemOf) {
-  const recent = new Map();
+  const recent = keepRecent(THUMBNAILS_KEPT);
 
   async function draw({ blob, mediaType, durationSec }, side) {
     if (mediaType !== 'video') return reducePhoto(blob, side);
@@ -26,11 +27,7 @@ function createThumbnails(itemOf) {
   }
 
   return async ({ id }, side) => {
-    const key = `${side}:${id}`;
-    const drawing = recent.get(key) ?? draw(itemOf(id), side);
-    recent.delete(key);
-    recent.set(key, drawing);
-    if (recent.size > THUMBNAILS_KEPT) recent.delete(recent.keys().next().value);
+    const drawing = recent(`${side}:${id}`, () => draw(itemOf(id), side));
     return { source: { uri: await drawing }, release() {} };
   };
 }

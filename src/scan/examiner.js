@@ -1,6 +1,7 @@
 import { hasPrint, isSamePicture, isSameScene } from '../analysis/analysisApi.js';
 import { BATCH_SIZE, PICTURES_KEPT } from '../constants.js';
 import { looksFor } from '../grouping/groupingApi.js';
+import { keepRecent } from '../recent.js';
 import { inSlice } from '../slices.js';
 
 // No two exposures line up to the pixel, so what lines up with a camera's photo was made from it.
@@ -26,16 +27,9 @@ async function agree(look, ours, theirs) {
 
 /** Returns the function that takes every second look which a neighbourhood still wants. */
 export function createExaminer({ reader, cache, run }) {
-  const recent = new Map();
+  const recent = keepRecent(PICTURES_KEPT);
+  const picturesOf = (asset) => recent(asset.id, () => reader.pictures(asset));
   let lookCount = 0;
-
-  function picturesOf(asset) {
-    const pictures = recent.get(asset.id) ?? reader.pictures(asset);
-    recent.delete(asset.id);
-    recent.set(asset.id, pictures);
-    if (recent.size > PICTURES_KEPT) recent.delete(recent.keys().next().value);
-    return pictures;
-  }
 
   async function take(look) {
     const [ours, theirs] = await Promise.all([picturesOf(look.item), picturesOf(look.keeper)]);

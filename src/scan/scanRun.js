@@ -48,10 +48,10 @@ export async function runScan(context) {
       return results;
     }
 
-    if (unread.length + unhashed.length > 0) {
-      await inBatches('reading', unread, reader.analyse, total);
-      await inBatches('hashing', (await takeStock()).unhashed, reader.hash);
-    }
+    await inBatches('reading', unread, reader.analyse, total);
+    // What was just read may share a size with anything else.
+    const toHash = unread.length > 0 ? (await takeStock()).unhashed : unhashed;
+    await inBatches('hashing', toHash, reader.hash);
     // Until they are hashed, copies of one file would want second looks that they do not need.
     if (unhashed.length === 0) {
       await inBatches('comparing', wanted, createExaminer({ ...context, reader }));

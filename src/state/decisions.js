@@ -29,7 +29,6 @@ const decide =
         id: nanoid(),
         groupId: first.id,
         category: first.category,
-        groupCount: groups.length,
         prevStatus: first.status,
         prevProposedIds: first.proposedIds,
         newStatus: selectGroup(getState(), first.id).status,

@@ -1,7 +1,7 @@
 import { deleteItems } from '../deletion/deletionApi.js';
 import { appChanged, noticeRaised } from './appSlice.js';
 import { refreshFreeSpace } from './lifecycle.js';
-import { spare, sparedNotice, sparedSummary } from './marking.js';
+import { markKept, spare, sparedNotice, sparedSummary } from './marking.js';
 import { reviewChanged } from './reviewSlice.js';
 import { checkAccess, refreshScan } from './scanning.js';
 import { selectFreeBytes, selectIsDeleting, selectPending } from './selectors.js';
@@ -9,7 +9,7 @@ import { selectFreeBytes, selectIsDeleting, selectPending } from './selectors.js
 /** Retires every group that lost a member. The scan that follows regroups what is left. */
 const removeDeleted = (ids) => (dispatch, getState) => {
   // A deleted item comes back only if its owner recovers it, and then they want it.
-  dispatch(spare(ids.map((id) => ({ id }))));
+  dispatch(markKept(ids));
 
   const { review } = getState();
   const deletedIds = new Set([...review.deletedIds, ...ids]);
@@ -43,8 +43,7 @@ export const deletePending =
     dispatch(spare(spared));
     if (deletedIds.length > 0) {
       dispatch(removeDeleted(deletedIds));
-      const lastDeletion = { count: deletedIds.length, freeBefore, spared: sparedSummary(spared) };
-      dispatch(appChanged({ lastDeletion }));
+      dispatch(appChanged({ lastDeletion: { count: deletedIds.length, freeBefore } }));
     }
     // Undo must not bring back a decision about an item that has gone or was spared.
     if (deletedIds.length + spared.length > 0) dispatch(reviewChanged({ undoStack: [] }));

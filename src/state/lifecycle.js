@@ -51,7 +51,7 @@ const loadSaved =
     dispatch(appChanged({ settings, entitlement }));
     dispatch(scanChanged(scanState));
     dispatch(reviewChanged({ marks, savedSummary: summary }));
-    await saved.saveRecord('settings', settings);
+    saved.saveRecord('settings', settings);
   };
 
 /** Opens what was saved, then carries on as on a return to the foreground. */

@@ -26,9 +26,11 @@ export const setMarks =
     return markTable.save(changes);
   };
 
+export const markKept = (ids) => (dispatch) =>
+  ids.length > 0 && dispatch(setMarks(ids.map((id) => [id, KEPT])));
+
 /** Takes `{ id, reason }` items off the pending list. What is spared may be the last copy, so it is kept. */
-export const spare = (spared) => (dispatch) =>
-  spared.length > 0 && dispatch(setMarks(spared.map(({ id }) => [id, KEPT])));
+export const spare = (spared) => markKept(spared.map(({ id }) => id));
 
 export const sparedSummary = (spared) => ({
   count: spared.length,

@@ -1,3 +1,5 @@
+import { totalsOf } from '../../src/grouping/groupingApi.js';
+
 const CATEGORIES = {
   identical: 'Identical copies',
   resaved: 'Re-saved copies',
@@ -30,28 +32,24 @@ function sizeOf(bytes) {
   return `${(bytes / 1000 ** power).toFixed(power ? 1 : 0)} ${UNITS[power]}`;
 }
 
-const sum = (list, valueOf) => list.reduce((total, item) => total + valueOf(item), 0);
 const row = (name, count, size = '') =>
   `${name.padEnd(18)}${String(count).padStart(7)}${size.padStart(11)}`.trimEnd();
-
-function categoryRow(groups, [category, name]) {
-  const own = groups.filter((group) => group.category === category);
-  const count = sum(own, (group) => group.proposedIds.length);
-  return row(name, count, sizeOf(sum(own, (group) => group.proposedBytes)));
-}
+const totalRow = (name, { count, bytes }) => row(name, count, sizeOf(bytes));
 
 export const jsonOf = ({ headline, groups, large, skipped }) =>
   printable(JSON.stringify({ headline, groups, large, skipped: skipped.map(({ id }) => id) }));
 
 export function summaryOf({ headline, groups, assets, large, skipped, total }) {
+  const { categories } = totalsOf(groups);
+  const largeBytes = large.reduce((sum, id) => sum + assets.get(id).byteSize, 0);
   const unshown = skipped.length - SKIPPED_SHOWN;
   return [
     row('Scanned', total),
     '',
-    ...Object.entries(CATEGORIES).map((entry) => categoryRow(groups, entry)),
-    row('Proposed', headline.count, sizeOf(headline.bytes)),
+    ...Object.entries(CATEGORIES).map(([category, name]) => totalRow(name, categories[category])),
+    totalRow('Proposed', headline),
     '',
-    row('Large files', large.length, sizeOf(sum(large, (id) => assets.get(id).byteSize))),
+    row('Large files', large.length, sizeOf(largeBytes)),
     row('Skipped', skipped.length),
     ...skipped.slice(0, SKIPPED_SHOWN).map(({ id, cause }) => `  ${id}: ${CAUSES[cause] ?? cause}`),
     ...(unshown > 0 ? [`  and ${unshown} more`] : []),
